@@ -1,0 +1,2 @@
+export * from './reason.ts'
+export * from './slate.ts'

@@ -1,0 +1,5 @@
+export * from './genres.ts'
+export * from './locale.ts'
+export * from './services.ts'
+export * from './titles.ts'
+export * from './tones.ts'
