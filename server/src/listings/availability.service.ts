@@ -1,0 +1,32 @@
+import { Injectable } from '@nestjs/common'
+import type { Country, Offer, Showtime } from '@sahra/contract'
+import { DataSource } from 'typeorm'
+
+/** Where titles stream and screen in one country. */
+@Injectable()
+export class AvailabilityService {
+	constructor(private readonly dataSource: DataSource) {}
+
+	/** Lists the offers of `titleIds`, with `preferredServiceIds` first. */
+	listOffers(titleIds: string[], country: Country, preferredServiceIds: string[]): Promise<Offer[]> {
+		return this.dataSource.query<Offer[]>(
+			`SELECT title_id AS "titleId", country, service_id AS "serviceId", service_name AS "serviceName",
+				deep_link AS "deepLink", web_url AS "webUrl", added_at::text AS "addedAt"
+			FROM offers WHERE title_id = ANY($1) AND country = $2
+			ORDER BY service_id = ANY($3) DESC, service_id`,
+			[titleIds, country, preferredServiceIds]
+		)
+	}
+
+	async listShowtimes(titleId: string, country: Country): Promise<Showtime[]> {
+		const rows = await this.dataSource.query<(Omit<Showtime, 'fetchedAt'> & { fetchedAt: Date })[]>(
+			`SELECT title_id AS "titleId", country, city, city_ar AS "cityAr", cinema_name AS "cinemaName",
+				cinema_name_ar AS "cinemaNameAr", status, release_date::text AS "releaseDate", times,
+				booking_url AS "bookingUrl", fetched_at AS "fetchedAt"
+			FROM showtimes WHERE title_id = $1 AND country = $2
+			ORDER BY status, city, cinema_name`,
+			[titleId, country]
+		)
+		return rows.map(row => ({ ...row, fetchedAt: row.fetchedAt.toISOString() }))
+	}
+}
