@@ -1,0 +1,12 @@
+const aliases = require('./aliases')
+
+module.exports = {
+	presets: ['module:@react-native/babel-preset'],
+	plugins: [
+		// zod uses `export * as`, which the React Native preset does not transform.
+		'@babel/plugin-transform-export-namespace-from',
+		['module-resolver', { alias: aliases }],
+		['react-native-unistyles/plugin', { root: 'src' }],
+		'react-native-worklets/plugin'
+	]
+}

@@ -1,0 +1,3 @@
+export * from './CriticGrid'
+export * from './CriticHeader'
+export * from './ReviewCard'

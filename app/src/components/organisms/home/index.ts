@@ -1,0 +1,2 @@
+export * from './TitleRail'
+export * from './TonightHero'

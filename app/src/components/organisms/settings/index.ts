@@ -1,0 +1,2 @@
+export * from './AccountSection'
+export * from './CountryList'

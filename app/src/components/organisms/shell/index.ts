@@ -1,0 +1,3 @@
+export * from './ConnectionStrip'
+export * from './CrashScreen'
+export * from './ToastHost'

@@ -1,0 +1,6 @@
+export * from './TitleAbout'
+export * from './TitleBreakdown'
+export * from './TitleHeader'
+export * from './TitleOffers'
+export * from './TitleReviews'
+export * from './TitleShowtimes'

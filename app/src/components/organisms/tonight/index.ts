@@ -1,0 +1,3 @@
+export * from './BracketStep'
+export * from './MoodStep'
+export * from './ResultStep'

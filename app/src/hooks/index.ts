@@ -1,0 +1,7 @@
+export * from './useCachedQuery'
+export * from './useContentWidth'
+export * from './useJourneyAccess'
+export * from './useLastUpdated'
+export * from './useOpenLink'
+export * from './usePagedQuery'
+export * from './usePullToRefresh'

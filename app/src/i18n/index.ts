@@ -1,0 +1,4 @@
+export * from './bidi'
+export * from './formatter'
+export * from './i18n'
+export * from './useFormatter'

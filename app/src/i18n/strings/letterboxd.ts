@@ -1,0 +1,1 @@
+export const letterboxd = { ar: {}, en: {} }

@@ -1,0 +1,62 @@
+export const title = {
+	ar: {
+		appRating: 'تقييم سهرة',
+		scoreCount_zero: 'لا تقييمات بعد',
+		scoreCount_one: 'من تقييم واحد',
+		scoreCount_two: 'من تقييمين',
+		scoreCount_few: 'من {{count}} تقييمات',
+		scoreCount_many: 'من {{count}} تقييمًا',
+		scoreCount_other: 'من {{count}} تقييم',
+		critics: 'رأي النقّاد',
+		noReviews: 'لم يراجع أي ناقد هذا العمل بعد.',
+		allReviews: 'كل المراجعات ({{total}})',
+		streaming: 'أين تشاهده',
+		noOffers: 'غير متاح على المنصّات في {{country}} حاليًا. أضفه إلى قائمتك لتعود إليه.',
+		watchOn: 'افتح على {{service}}',
+		myService: 'من منصّاتك',
+		cinemas: 'في السينما',
+		comingSoon: 'قريبًا',
+		opensOn: 'يبدأ عرضه في {{date}}',
+		book: 'احجز',
+		bookAt: 'احجز في {{cinema}}',
+		about: 'عن العمل',
+		directors: 'إخراج',
+		cast: 'بطولة',
+		breakdown: {
+			title: 'تحليل التقييمات',
+			locked: 'هل اتّفق النقّاد أم انقسموا؟ اعرف مع برو.',
+			followed: 'من تتابعهم',
+			critics: 'كل النقّاد',
+			experts: 'الخبراء',
+			bar: 'الدرجة {{score}}: {{total}}'
+		}
+	},
+	en: {
+		appRating: 'Sahra rating',
+		scoreCount_one: 'from {{count}} score',
+		scoreCount_other: 'from {{count}} scores',
+		critics: 'What critics say',
+		noReviews: 'No critic has reviewed this yet.',
+		allReviews: 'All reviews ({{total}})',
+		streaming: 'Where to stream',
+		noOffers: 'Not streaming in {{country}} right now. Add it to your watchlist to come back to it.',
+		watchOn: 'Watch on {{service}}',
+		myService: 'One of your services',
+		cinemas: 'In cinemas',
+		comingSoon: 'Coming soon',
+		opensOn: 'Opens on {{date}}',
+		book: 'Book',
+		bookAt: 'Book at {{cinema}}',
+		about: 'About',
+		directors: 'Directed by',
+		cast: 'Cast',
+		breakdown: {
+			title: 'Critic breakdown',
+			locked: 'Did critics agree or split? Find out with Pro.',
+			followed: 'You follow',
+			critics: 'All critics',
+			experts: 'Experts',
+			bar: 'Score {{score}}: {{total}}'
+		}
+	}
+}

@@ -1,0 +1,3 @@
+export * from './DeleteAccountScreen'
+export * from './SignInScreen'
+export * from './SubscriptionScreen'

@@ -1,0 +1,3 @@
+export * from './CriticScreen'
+export * from './CriticsScreen'
+export * from './FeedScreen'

@@ -1,0 +1,3 @@
+export * from './BlockedExpertsScreen'
+export * from './ExpertScoreScreen'
+export * from './ExpertSettingsScreen'

@@ -1,0 +1,2 @@
+export * from './LetterboxdImportScreen'
+export * from './LetterboxdMatchScreen'

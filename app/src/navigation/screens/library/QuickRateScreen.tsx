@@ -1,0 +1,4 @@
+import { Screen } from '@components/molecules'
+import type { FC } from 'react'
+
+export const QuickRateScreen: FC = () => <Screen />

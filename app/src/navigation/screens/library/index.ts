@@ -1,0 +1,4 @@
+export * from './LibraryScreen'
+export * from './NotInterestedScreen'
+export * from './QuickRateScreen'
+export * from './TasteScreen'

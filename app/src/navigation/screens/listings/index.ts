@@ -1,0 +1,2 @@
+export * from './CinemasScreen'
+export * from './WhatsNewScreen'

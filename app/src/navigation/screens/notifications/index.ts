@@ -1,0 +1,3 @@
+export * from './NoticeScreen'
+export * from './NoticesScreen'
+export * from './NotificationSettingsScreen'

@@ -1,0 +1,3 @@
+export * from './CountryScreen'
+export * from './CriticPickerScreen'
+export * from './WelcomeScreen'

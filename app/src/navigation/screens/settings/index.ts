@@ -1,0 +1,3 @@
+export * from './CountrySettingsScreen'
+export * from './ServiceSettingsScreen'
+export * from './SettingsScreen'

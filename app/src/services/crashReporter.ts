@@ -1,0 +1,4 @@
+export interface CrashReporter {
+	setUserId: (userId: string | null) => void
+	captureError: (error: unknown) => void
+}

@@ -1,0 +1,2 @@
+export * from './cache.listeners'
+export * from './cache.slice'

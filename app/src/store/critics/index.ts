@@ -1,0 +1,2 @@
+export * from './critics.api'
+export * from './follows.slice'

@@ -1,0 +1,6 @@
+export * from './baseApi'
+export * from './hooks'
+export * from './lifecycle.actions'
+export * from './pagination'
+export * from './persistence'
+export type * from './types'

@@ -1,0 +1,3 @@
+export * from './journey.api'
+export * from './journey.listeners'
+export * from './journey.slice'

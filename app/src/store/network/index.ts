@@ -1,0 +1,2 @@
+export * from './network.listeners'
+export * from './network.slice'

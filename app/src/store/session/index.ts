@@ -1,0 +1,4 @@
+export * from './session.actions'
+export * from './session.api'
+export * from './session.listeners'
+export * from './session.slice'

@@ -1,0 +1,3 @@
+import type { FeatureContext } from '@store'
+
+export const initializeSubscription: (context: FeatureContext) => void = () => undefined

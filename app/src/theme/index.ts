@@ -1,0 +1,6 @@
+export * from './artwork/artwork'
+export * from './artwork/motifs'
+export * from './artwork/palettes'
+export * from './libraryThemes'
+export * from './themes'
+export * from './typography'
