@@ -1,0 +1,35 @@
+import { parseArgs } from 'node:util'
+import { createServer as createViteServer } from 'vite'
+import { migrateDatabase, runWithDatabase } from '../server/src/database/data-source.ts'
+import { runEntryPoint } from '../server/src/platform/startup-error.ts'
+import { createDatabaseIfMissing, getDevDatabaseUrl } from './database.ts'
+import { createTestLogins, loadDemoCatalogue } from './demo/load-demo-data.ts'
+import { startDevServer } from './dev-server.ts'
+import { LOOPBACK_HOST, serveInbox, startInbox } from './inbox.ts'
+import { createApiProxy, createPreviewConfig } from './preview-config.ts'
+
+const PORTS = { api: 3000, preview: 5173, console: 5174, inbox: 8025 }
+
+const formatUrl = (port: number): string => `http://${LOOPBACK_HOST}:${port}`
+
+await runEntryPoint(async () => {
+	const { values: options } = parseArgs({ options: { empty: { type: 'boolean' } } })
+	const databaseUrl = getDevDatabaseUrl()
+	await createDatabaseIfMissing(databaseUrl)
+	await migrateDatabase(databaseUrl)
+	await runWithDatabase(databaseUrl, async dataSource => {
+		if (!options.empty) await loadDemoCatalogue(dataSource)
+		await createTestLogins(dataSource)
+	})
+
+	const inbox = await startInbox(({ to, text }) => console.log(`Mail to ${to}: ${text.split('\n')[0]}`))
+	await serveInbox(inbox, PORTS.inbox)
+	await startDevServer({ DATABASE_URL: databaseUrl, SMTP_URL: inbox.smtpUrl, PORT: String(PORTS.api) })
+
+	const preview = await createViteServer({
+		...createPreviewConfig('development'),
+		server: { host: LOOPBACK_HOST, port: PORTS.preview, strictPort: true, proxy: createApiProxy(formatUrl(PORTS.api)) }
+	})
+	await preview.listen()
+	console.log(`App ${formatUrl(PORTS.preview)}/phone.html`)
+})

@@ -1,0 +1,36 @@
+@font-face {
+	font-family: 'IBMPlexSansArabic';
+	src: url('../../app/src/assets/fonts/IBMPlexSansArabic.ttf');
+}
+
+@font-face {
+	font-family: 'IBMPlexSansArabic-Medm';
+	src: url('../../app/src/assets/fonts/IBMPlexSansArabic-Medm.ttf');
+}
+
+@font-face {
+	font-family: 'IBMPlexSansArabic-SmBld';
+	src: url('../../app/src/assets/fonts/IBMPlexSansArabic-SmBld.ttf');
+}
+
+@font-face {
+	font-family: 'IBMPlexSansArabic-Bold';
+	src: url('../../app/src/assets/fonts/IBMPlexSansArabic-Bold.ttf');
+}
+
+html,
+body,
+#root {
+	height: 100%;
+	margin: 0;
+	overflow: hidden;
+}
+
+#root {
+	display: flex;
+	flex-direction: column;
+}
+
+* {
+	scrollbar-width: none;
+}

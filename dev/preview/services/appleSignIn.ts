@@ -1,0 +1,3 @@
+import type { AppleSignInService } from '@services'
+
+export const createBrowserAppleSignIn = (): AppleSignInService => ({})

@@ -1,0 +1,3 @@
+import type { FilePicker } from '@services'
+
+export const browserFilePicker: FilePicker = {}

@@ -1,0 +1,3 @@
+import type { ApiClient, PushService } from '@services'
+
+export const createBrowserPush: (api: ApiClient) => PushService = () => ({})

@@ -1,0 +1,3 @@
+import type { ApiClient, SubscriptionService } from '@services'
+
+export const createBrowserSubscriptions: (api: ApiClient) => SubscriptionService = () => ({})
