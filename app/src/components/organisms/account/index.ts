@@ -1,0 +1,3 @@
+export * from './CodeForm'
+export * from './EmailForm'
+export * from './SignInHeader'
