@@ -1,1 +1,2 @@
-export {}
+export * from './moderation.ts'
+export * from './verification.ts'

@@ -10,11 +10,38 @@ export class Experts1799400000005 implements MigrationInterface {
 				score real NOT NULL CHECK (score BETWEEN 0 AND 10 AND score * 2 = round(score * 2)),
 				comment text NOT NULL DEFAULT '' CHECK (char_length(comment) <= 500),
 				pinned boolean NOT NULL DEFAULT false,
+				is_hidden boolean NOT NULL DEFAULT false,
 				created_at timestamptz(3) NOT NULL DEFAULT now(),
 				UNIQUE (title_id, user_id)
 			);
 			CREATE INDEX ON expert_scores (user_id, created_at, id);
 			CALL track_title_changes('expert_scores', 'title_id');
+
+			CREATE TABLE verification_requests (
+				user_id uuid PRIMARY KEY REFERENCES users ON DELETE CASCADE,
+				message text NOT NULL,
+				link_url web_url,
+				created_at timestamptz(3) NOT NULL,
+				decided_at timestamptz(3)
+			);
+
+			CREATE TABLE comment_reports (
+				expert_score_id bigint REFERENCES expert_scores ON DELETE CASCADE,
+				reporter_id uuid REFERENCES users ON DELETE CASCADE,
+				reason text NOT NULL CHECK (reason IN ('offensive', 'spoiler', 'spam', 'other')),
+				comment text NOT NULL,
+				created_at timestamptz(3) NOT NULL,
+				is_open boolean NOT NULL DEFAULT true,
+				PRIMARY KEY (expert_score_id, reporter_id)
+			);
+			CREATE INDEX ON comment_reports (reporter_id);
+
+			CREATE TABLE expert_blocks (
+				user_id uuid REFERENCES users ON DELETE CASCADE,
+				critic_id bigint REFERENCES critics ON DELETE CASCADE,
+				PRIMARY KEY (user_id, critic_id)
+			);
+			CREATE INDEX ON expert_blocks (critic_id);
 
 			-- Every score that counts toward the app rating, with its weight.
 			CREATE VIEW title_scores AS
@@ -35,8 +62,10 @@ export class Experts1799400000005 implements MigrationInterface {
 	}
 
 	async down(queryRunner: QueryRunner): Promise<void> {
-		await queryRunner.query(
-			'DROP FUNCTION log_expert_status_change CASCADE; DROP VIEW title_scores; DROP TABLE expert_scores'
-		)
+		await queryRunner.query(`
+			DROP FUNCTION log_expert_status_change CASCADE;
+			DROP VIEW title_scores;
+			DROP TABLE expert_blocks, comment_reports, verification_requests, expert_scores;
+		`)
 	}
 }
