@@ -10,7 +10,16 @@ const EXTENSIONS = ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.j
 /** react-native-animatable publishes JSX in .js files. */
 const MODULE_TYPES = { '.js': 'jsx' } as const
 /** The Unistyles plugin rewrites react-native imports to these modules after Vite's dependency scan. */
-const UNISTYLES_COMPONENTS = ['Image', 'Pressable', 'RefreshControl', 'ScrollView', 'Text', 'TextInput', 'View']
+const UNISTYLES_COMPONENTS = [
+	'ActivityIndicator',
+	'Image',
+	'Pressable',
+	'RefreshControl',
+	'ScrollView',
+	'Text',
+	'TextInput',
+	'View'
+]
 
 export const createApiProxy = (apiUrl: string): Record<string, ProxyOptions> => ({
 	'/api/': { target: apiUrl, rewrite: url => url.slice('/api'.length) }

@@ -41,11 +41,7 @@ export const Button: FC<Props> = ({
 			{...props}
 			disabled={disabled || isLoading}
 			style={[styles.button(background, isCompact), style]}>
-			{isLoading ? (
-				<Spinner size={18} color={foreground} />
-			) : (
-				icon && <Icon source={icon} size={18} color={foreground} />
-			)}
+			{isLoading ? <Spinner color={foreground} /> : icon && <Icon source={icon} size={18} color={foreground} />}
 			<Text variant={isCompact ? 'label' : 'bodyStrong'} color={foreground} align='center' style={styles.label}>
 				{label}
 			</Text>
