@@ -1,6 +1,5 @@
 import { z } from 'zod'
-import { idSchema, timestampSchema, webUrlSchema } from '../common/index.ts'
-import { TIERS } from '../users/index.ts'
+import { webUrlSchema } from '../common/index.ts'
 
 export const VERIFICATION_STATUSES = ['none', 'pending', 'declined', 'verified'] as const
 export type VerificationStatus = (typeof VERIFICATION_STATUSES)[number]
@@ -14,20 +13,3 @@ export const verificationRequestSchema = z.object({
 	linkUrl: z.string().trim().pipe(z.literal('').or(webUrlSchema))
 })
 export type VerificationRequest = z.infer<typeof verificationRequestSchema>
-
-/** An Expert as the editors see them. `id` is the user's id. */
-export const expertAccountSchema = z.object({
-	id: z.uuid(),
-	/** Null until the user has a public profile. */
-	criticId: idSchema.nullable(),
-	displayName: z.string(),
-	email: z.string().nullable(),
-	phone: z.string().nullable(),
-	tier: z.enum(TIERS),
-	scoreCount: z.number(),
-	status: z.enum(VERIFICATION_STATUSES),
-	message: z.string().nullable(),
-	linkUrl: z.string().nullable(),
-	requestedAt: timestampSchema.nullable()
-})
-export type ExpertAccount = z.infer<typeof expertAccountSchema>

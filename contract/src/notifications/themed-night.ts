@@ -6,26 +6,18 @@ const MAX_NAME_LENGTH = 60
 const MAX_MESSAGE_LENGTH = 240
 const MAX_TITLE_COUNT = 20
 
-const themedNightFieldsSchema = z.object({
-	nameAr: z.string().trim().max(MAX_NAME_LENGTH),
-	nameEn: z.string().trim().max(MAX_NAME_LENGTH),
-	messageAr: z.string().trim().max(MAX_MESSAGE_LENGTH),
-	messageEn: z.string().trim().max(MAX_MESSAGE_LENGTH),
-	titleIds: z.array(idSchema).min(1).max(MAX_TITLE_COUNT),
-	countries: z.array(countrySchema).min(1).max(COUNTRIES.length),
-	sendAt: timestampSchema
-})
-
-export const themedNightInputSchema = themedNightFieldsSchema.refine(({ nameAr, nameEn }) => nameAr || nameEn, {
-	path: ['nameAr'],
-	params: { ar: 'اكتب الاسم بإحدى اللغتين على الأقل', en: 'give a name in at least one language' }
-})
+export const themedNightInputSchema = z
+	.object({
+		nameAr: z.string().trim().max(MAX_NAME_LENGTH),
+		nameEn: z.string().trim().max(MAX_NAME_LENGTH),
+		messageAr: z.string().trim().max(MAX_MESSAGE_LENGTH),
+		messageEn: z.string().trim().max(MAX_MESSAGE_LENGTH),
+		titleIds: z.array(idSchema).min(1).max(MAX_TITLE_COUNT),
+		countries: z.array(countrySchema).min(1).max(COUNTRIES.length),
+		sendAt: timestampSchema
+	})
+	.refine(({ nameAr, nameEn }) => nameAr || nameEn, {
+		path: ['nameAr'],
+		params: { ar: 'اكتب الاسم بإحدى اللغتين على الأقل', en: 'give a name in at least one language' }
+	})
 export type ThemedNightInput = z.infer<typeof themedNightInputSchema>
-
-export const themedNightSchema = themedNightFieldsSchema.extend({
-	id: idSchema,
-	/** The countries whose subscribers have been notified. The night is read-only once this is not empty. */
-	sentCountries: z.array(countrySchema),
-	version: z.int()
-})
-export type ThemedNight = z.infer<typeof themedNightSchema>

@@ -11,6 +11,7 @@ export class ThemedNightEntity {
 	@Column('bigint', { array: true }) titleIds!: string[]
 	@Column('text', { array: true }) countries!: Country[]
 	@Column('timestamptz') sendAt!: Date
+	/** The countries whose subscribers have been notified. Each country is notified once. */
 	@Column('text', { array: true }) sentCountries!: Country[]
 	@Column({ type: 'integer', insert: false, update: false }) version!: number
 }
