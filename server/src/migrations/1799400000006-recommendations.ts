@@ -1,7 +1,42 @@
-import type { MigrationInterface } from 'typeorm'
+import type { MigrationInterface, QueryRunner } from 'typeorm'
 
 export class Recommendations1799400000006 implements MigrationInterface {
-	async up(): Promise<void> {}
+	async up(queryRunner: QueryRunner): Promise<void> {
+		await queryRunner.query(`
+			CREATE TABLE journey_quotas (
+				user_id uuid REFERENCES users ON DELETE CASCADE,
+				month date CHECK (extract(day FROM month) = 1),
+				ends_at timestamptz(3) NOT NULL,
+				run_count integer NOT NULL CHECK (run_count > 0),
+				PRIMARY KEY (user_id, month)
+			);
 
-	async down(): Promise<void> {}
+			CREATE TABLE journey_runs (
+				id uuid PRIMARY KEY,
+				user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+				mood text NOT NULL CHECK (mood IN ('laugh', 'heart', 'thrill', 'think', 'family', 'escape')),
+				filters jsonb NOT NULL DEFAULT '{}',
+				candidates bigint[] NOT NULL CHECK (cardinality(candidates) = 8),
+				picks bigint[] NOT NULL DEFAULT '{}' CHECK (cardinality(picks) <= 7),
+				swapped_title_ids bigint[] NOT NULL DEFAULT '{}',
+				started_at timestamptz(3) NOT NULL,
+				last_active_at timestamptz(3) NOT NULL,
+				sequence_number bigint GENERATED ALWAYS AS IDENTITY
+			);
+			CREATE INDEX ON journey_runs (user_id, sequence_number);
+			CREATE INDEX journey_runs_played ON journey_runs (user_id, started_at) WHERE picks <> '{}';
+
+			-- At most one row, which each training replaces.
+			CREATE TABLE taste_models (
+				id boolean PRIMARY KEY DEFAULT true CHECK (id),
+				version uuid NOT NULL,
+				trained_at timestamptz(3) NOT NULL,
+				data bytea NOT NULL
+			);
+		`)
+	}
+
+	async down(queryRunner: QueryRunner): Promise<void> {
+		await queryRunner.query('DROP TABLE taste_models, journey_runs, journey_quotas')
+	}
 }

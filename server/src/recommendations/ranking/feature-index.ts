@@ -1,0 +1,100 @@
+import { sumBy } from 'es-toolkit/math'
+import type { CatalogueTitle } from '../../catalogue/catalogue.types.ts'
+import { SparseAccumulator } from './sparse-accumulator.ts'
+import { ensureLength } from './typed-arrays.ts'
+import type { TasteSeed } from './viewer.ts'
+
+interface FeatureGroup {
+	/** The share of affinity. The weights of all groups add up to 1. */
+	weight: number
+	/** The number of a title's values that are indexed. */
+	slotCount: number
+	listValues: (title: CatalogueTitle) => (string | number)[]
+}
+
+const FEATURE_GROUPS: FeatureGroup[] = [
+	{ weight: 0.3, slotCount: 5, listValues: title => title.genres },
+	{ weight: 0.1, slotCount: 3, listValues: title => title.tone },
+	{ weight: 0.2, slotCount: 1, listValues: ({ year }) => (year ? [Math.floor(year / 10)] : []) },
+	{ weight: 0.05, slotCount: 1, listValues: ({ originalLanguage }) => (originalLanguage ? [originalLanguage] : []) },
+	{ weight: 0.2, slotCount: 2, listValues: title => title.directors },
+	{ weight: 0.15, slotCount: 4, listValues: title => title.cast }
+]
+const SLOTS_PER_TITLE = sumBy(FEATURE_GROUPS, group => group.slotCount)
+
+export interface Affinity {
+	/** Returns the weighted mean, from 0 to 1, of the title's cosine similarity to the profile in each feature group. */
+	getScore: (titleIndex: number) => number
+	/** No title scores higher. */
+	upperBound: number
+}
+
+/** The genres, tones, decade, language and people of every title, in a fixed number of slots per title. */
+export class FeatureIndex {
+	private readonly groups = FEATURE_GROUPS.map((group, groupIndex) => ({
+		...group,
+		firstSlot: sumBy(FEATURE_GROUPS.slice(0, groupIndex), ({ slotCount }) => slotCount),
+		featureIdsByValue: new Map<string | number, number>()
+	}))
+	/** Feature 0 marks an empty slot. */
+	private featureCount = 1
+	private slotFeatureIds = new Int32Array(0)
+	/** The slots of one group form a unit vector. */
+	private slotValues = new Float32Array(0)
+	private readonly groupSums = new SparseAccumulator()
+	private readonly profile = new SparseAccumulator()
+
+	setTitle(title: CatalogueTitle): void {
+		const start = title.index * SLOTS_PER_TITLE
+		const end = start + SLOTS_PER_TITLE
+		this.slotFeatureIds = ensureLength(this.slotFeatureIds, end).fill(0, start, end)
+		this.slotValues = ensureLength(this.slotValues, end).fill(0, start, end)
+		for (const { listValues, slotCount, firstSlot, featureIdsByValue } of this.groups) {
+			const values = [...new Set(listValues(title))].slice(0, slotCount)
+			for (const [position, value] of values.entries()) {
+				const featureId = featureIdsByValue.get(value) ?? this.featureCount++
+				featureIdsByValue.set(value, featureId)
+				this.slotFeatureIds[start + firstSlot + position] = featureId
+				this.slotValues[start + firstSlot + position] = 1 / Math.sqrt(values.length)
+			}
+		}
+	}
+
+	/** Builds the taste profile of `seeds`. The result is backed by shared buffers and is valid until the next call. */
+	computeAffinity(seeds: TasteSeed[]): Affinity {
+		const { slotFeatureIds, slotValues, groupSums, profile } = this
+		profile.reset(this.featureCount)
+		let upperBound = 0
+		for (const { weight, slotCount, firstSlot } of this.groups) {
+			this.sumGroupFeatures(seeds, firstSlot, slotCount)
+			let squaredNorm = 0
+			let maxSum = 0
+			for (const featureId of groupSums.listIndexes()) {
+				squaredNorm += groupSums.values[featureId] ** 2
+				maxSum = Math.max(maxSum, groupSums.values[featureId])
+			}
+			if (squaredNorm === 0) continue
+			const scale = weight / Math.sqrt(squaredNorm)
+			for (const featureId of groupSums.listIndexes()) profile.add(featureId, groupSums.values[featureId] * scale)
+			upperBound += Math.min(weight, maxSum * scale * Math.sqrt(slotCount))
+		}
+
+		const getScore = (titleIndex: number): number => {
+			let score = 0
+			for (let slot = titleIndex * SLOTS_PER_TITLE; slot < (titleIndex + 1) * SLOTS_PER_TITLE; slot++)
+				score += slotValues[slot] * profile.values[slotFeatureIds[slot]]
+			return score
+		}
+		return { getScore, upperBound }
+	}
+
+	private sumGroupFeatures(seeds: TasteSeed[], firstSlot: number, slotCount: number): void {
+		const { slotFeatureIds, slotValues, groupSums } = this
+		groupSums.reset(this.featureCount)
+		for (const { titleIndex, weight } of seeds) {
+			const start = titleIndex * SLOTS_PER_TITLE + firstSlot
+			for (let slot = start; slot < start + slotCount && slotFeatureIds[slot] !== 0; slot++)
+				groupSums.add(slotFeatureIds[slot], slotValues[slot] * weight)
+		}
+	}
+}

@@ -1,0 +1,84 @@
+import type { Country } from '@sahra/contract'
+import type { CatalogueTitle, TitleChange } from '../../catalogue/catalogue.types.ts'
+import { CriticIndex } from './critic-index.ts'
+import { FeatureIndex } from './feature-index.ts'
+import { computeRecency, FORMULA_WEIGHTS, type FormulaWeights, MAX_CRITIC_SCORE } from './formula.ts'
+import type { Ranking } from './ranking.ts'
+import { createFlagMask, TitleColumns } from './title-columns.ts'
+import { ensureLength } from './typed-arrays.ts'
+import { selectTasteSeeds, type Viewer } from './viewer.ts'
+
+export const NEW_ARRIVAL_DAYS = 14
+
+/** What all viewers in one country share on one day. */
+interface CountryBaseline {
+	day: number
+	/** Each title's score for a viewer with no history who follows nobody. */
+	scores: Float32Array
+	/** The titles whose latest arrival on streaming is at most NEW_ARRIVAL_DAYS old. */
+	newArrivalIndexes: Int32Array
+}
+
+/** Scores the catalogue for a viewer, in memory and without I/O. */
+export class Recommender {
+	readonly titles: CatalogueTitle[] = []
+	readonly columns = new TitleColumns()
+	readonly critics = new CriticIndex()
+
+	private readonly features = new FeatureIndex()
+	private readonly baselinesByCountry = new Map<Country, CountryBaseline>()
+	private scoreBuffer = new Float32Array(0)
+
+	constructor(private readonly weights: FormulaWeights = FORMULA_WEIGHTS) {}
+
+	applyChanges(changes: TitleChange[]): void {
+		for (const change of changes) {
+			this.titles[change.current.index] = change.current
+			this.columns.setTitle(change.current)
+			this.features.setTitle(change.current)
+			this.critics.applyChange(change)
+		}
+		this.baselinesByCountry.clear()
+	}
+
+	/** The result is backed by shared buffers and is valid until the next call. Never hold it across an `await`. */
+	createRanking(viewer: Viewer): Ranking {
+		const { columns, weights } = this
+		this.scoreBuffer = ensureLength(this.scoreBuffer, this.titles.length)
+		const partialScores = this.scoreBuffer.subarray(0, this.titles.length)
+		partialScores.set(this.getBaseline(viewer).scores)
+
+		const followedMeans = this.critics.computeFollowedMeans(viewer.followedCriticIds)
+		for (const index of followedMeans.titleIndexes) {
+			const criticTerm = followedMeans.getMean(index) / MAX_CRITIC_SCORE
+			partialScores[index] += weights.critics * (criticTerm - columns.fallbackCriticTerms[index])
+		}
+		for (const index of viewer.excludedIndexes) partialScores[index] = -Infinity
+
+		const seeds = selectTasteSeeds(viewer.history)
+		const affinity = this.features.computeAffinity(seeds)
+		return { viewer, seeds, columns, followedMeans, partialScores, affinity, affinityWeight: weights.taste }
+	}
+
+	getBaseline({ country, today }: Viewer): CountryBaseline {
+		const cached = this.baselinesByCountry.get(country)
+		const baseline = cached?.day === today ? cached : this.computeBaseline(country, today)
+		this.baselinesByCountry.set(country, baseline)
+		return baseline
+	}
+
+	private computeBaseline(country: Country, day: number): CountryBaseline {
+		const { columns, weights } = this
+		const arrivalDays = columns.getArrivalDays(country)
+		const listedMask = createFlagMask(['listed'])
+		const scores = new Float32Array(this.titles.length).fill(-Infinity)
+		const newArrivalIndexes: number[] = []
+		for (let index = 0; index < scores.length; index++) {
+			if (!columns.hasFlags(index, listedMask)) continue
+			const recency = computeRecency(day - Math.max(columns.activityDays[index], arrivalDays[index]))
+			scores[index] = weights.critics * columns.fallbackCriticTerms[index] + weights.recency * recency
+			if (day - arrivalDays[index] < NEW_ARRIVAL_DAYS) newArrivalIndexes.push(index)
+		}
+		return { day, scores, newArrivalIndexes: new Int32Array(newArrivalIndexes) }
+	}
+}
