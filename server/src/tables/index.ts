@@ -1,0 +1,5 @@
+export { type DateOrder, detectDateOrder, parseDate, parseTime, parseTimestamp } from './dates.ts'
+export { parseNumber } from './numbers.ts'
+export { MAX_TABLE_BYTES, readTable } from './read-table.ts'
+export { CellError, createTooLargeError, TableError } from './table-errors.ts'
+export type { Table, TableFile, TableLayout, TableRow } from './table.types.ts'
