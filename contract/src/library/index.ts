@@ -1,1 +1,3 @@
 export * from './entry.ts'
+export * from './merge.ts'
+export * from './taste.ts'
