@@ -1,0 +1,2 @@
+export { createDemoOffers } from './offers.ts'
+export { createDemoShowtimes } from './showtimes.ts'
