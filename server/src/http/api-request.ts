@@ -14,8 +14,12 @@ export interface ApiRequest extends FastifyRequest {
 	user?: AuthenticatedUser
 }
 
-export const getRequestLanguage = (request: ApiRequest): Language =>
-	request.user?.language ?? (request.headers['accept-language']?.startsWith('en') ? 'en' : 'ar')
+/** The app and the console send their interface language as a bare code, which takes precedence over the account's. */
+export const getRequestLanguage = ({ headers, user }: ApiRequest): Language => {
+	const acceptLanguage = headers['accept-language']
+	if (acceptLanguage === 'ar' || acceptLanguage === 'en') return acceptLanguage
+	return user?.language ?? (acceptLanguage?.startsWith('en') ? 'en' : 'ar')
+}
 
 export const getApiRequest = (context: ExecutionContext): ApiRequest => context.switchToHttp().getRequest<ApiRequest>()
 

@@ -20,6 +20,8 @@ export const settingsSchema = databaseSettingsSchema.extend({
 	/** Comma-separated addresses or CIDR ranges of the reverse proxies whose X-Forwarded-For is trusted. */
 	TRUSTED_PROXIES: z.string().default('loopback'),
 	LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+	/** The built console. Defaults to console/dist. */
+	CONSOLE_DIRECTORY: z.string().optional(),
 	...vendorSettingsShape
 })
 export type Settings = z.infer<typeof settingsSchema>
