@@ -76,6 +76,11 @@ export class CatalogueStore implements OnModuleInit, OnModuleDestroy {
 		return this.requireRecord(() => this.criticsById.get(criticId))
 	}
 
+	/** Returns the xmin of the current snapshot: every change by a transaction with a lower id has been applied. */
+	getTransactionHorizon(): number {
+		return Number(this.snapshot?.split(':')[0] ?? 0)
+	}
+
 	/** Applies every change committed before this call. Await it after a write to read that write. */
 	async applyChanges(): Promise<void> {
 		await this.mutex.acquire()
