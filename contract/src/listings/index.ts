@@ -1,1 +1,3 @@
-export {}
+export * from './cinemas.ts'
+export * from './feed-source.ts'
+export * from './whats-new.ts'

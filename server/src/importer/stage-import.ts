@@ -24,8 +24,8 @@ export interface StageOptions {
 export interface StagedImport {
 	stagingTable: StagingTable
 	report: ImportReport
-	/** The bad rows whose only fault is to repeat a key or to name a title or critic that is not stored. */
-	unmatchedCount: number
+	/** The number of bad rows, excluding those that only repeat a key or name an unknown title or critic. */
+	malformedCount: number
 }
 
 export const createTableLayout = ({ fields }: ImportDefinition): TableLayout<string> => ({
@@ -102,5 +102,5 @@ export const stageImport = async (
 		warnings: warnings.slice(0, maxListedIssues),
 		ignoredColumns: table.ignoredColumns
 	}
-	return { stagingTable, report, unmatchedCount: badCount - malformedCount }
+	return { stagingTable, report, malformedCount: malformedCount + violations.length }
 }

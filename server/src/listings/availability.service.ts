@@ -2,6 +2,11 @@ import { Injectable } from '@nestjs/common'
 import type { Country, Offer, Showtime } from '@sahra/contract'
 import { DataSource } from 'typeorm'
 
+/** Selects a row of showtimes as the contract's Showtime. */
+export const SHOWTIME_COLUMNS_SQL = `title_id AS "titleId", country, city, city_ar AS "cityAr",
+	cinema_name AS "cinemaName", cinema_name_ar AS "cinemaNameAr", status, release_date::text AS "releaseDate", times,
+	booking_url AS "bookingUrl", to_char(fetched_at AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') AS "fetchedAt"`
+
 /** Where titles stream and screen in one country. */
 @Injectable()
 export class AvailabilityService {
@@ -18,15 +23,11 @@ export class AvailabilityService {
 		)
 	}
 
-	async listShowtimes(titleId: string, country: Country): Promise<Showtime[]> {
-		const rows = await this.dataSource.query<(Omit<Showtime, 'fetchedAt'> & { fetchedAt: Date })[]>(
-			`SELECT title_id AS "titleId", country, city, city_ar AS "cityAr", cinema_name AS "cinemaName",
-				cinema_name_ar AS "cinemaNameAr", status, release_date::text AS "releaseDate", times,
-				booking_url AS "bookingUrl", fetched_at AS "fetchedAt"
-			FROM showtimes WHERE title_id = $1 AND country = $2
+	listShowtimes(titleId: string, country: Country): Promise<Showtime[]> {
+		return this.dataSource.query<Showtime[]>(
+			`SELECT ${SHOWTIME_COLUMNS_SQL} FROM showtimes WHERE title_id = $1 AND country = $2
 			ORDER BY status, city, cinema_name`,
 			[titleId, country]
 		)
-		return rows.map(row => ({ ...row, fetchedAt: row.fetchedAt.toISOString() }))
 	}
 }

@@ -32,7 +32,7 @@ const SERVICE_LABEL_SQL = buildLookupSql(
 )
 
 /** Builds an expression for the date of `now` in the staged row's country. */
-export const buildTodaySql = (now: Date): string => {
+const buildTodaySql = (now: Date): string => {
 	const localDates = COUNTRIES.map(country => [country, getLocalDate(now, country)])
 	return `(${buildLookupSql('staged.country', localDates)})::date`
 }
