@@ -6,6 +6,7 @@ import {
 	pageQuerySchema,
 	timestampSchema
 } from '../common/index.ts'
+import { expertScoreSchema } from '../experts/index.ts'
 import { criticSchema, criticSummarySchema } from './critic.ts'
 import { titleSchema } from './title.ts'
 
@@ -20,7 +21,12 @@ export const reviewSchema = z.object({
 	publishedAt: timestampSchema,
 	critic: criticSummarySchema,
 	/** Whether the user follows the critic. */
-	followed: z.boolean()
+	followed: z.boolean(),
+	/** Set on an Expert's score, which has a comment instead of one-liners. */
+	expertScore: expertScoreSchema
+		.pick({ comment: true, pinned: true, isHidden: true })
+		.extend({ isOwn: z.boolean() })
+		.nullable()
 })
 export type Review = z.infer<typeof reviewSchema>
 

@@ -1,2 +1,5 @@
+export * from './expert-profile.ts'
+export * from './expert-score.ts'
+export * from './limited-text.ts'
 export * from './moderation.ts'
 export * from './verification.ts'

@@ -23,6 +23,8 @@ export const titleDetailSchema = titleSchema.extend({
 	originalLanguage: z.string().nullable(),
 	/** Followed critics first, then newest first. */
 	reviews: z.array(reviewSchema),
+	/** The user's own score first, then pinned comments, followed Experts, verified Experts and the newest. */
+	expertScores: z.array(reviewSchema),
 	/** The user's own services first. */
 	offers: z.array(offerSchema),
 	showtimes: z.array(showtimeSchema),

@@ -14,23 +14,7 @@ import { CatalogueStore } from '../catalogue/catalogue.store.ts'
 import { mapTitle } from '../catalogue/title.mapper.ts'
 import type { AuthenticatedUser } from '../http/api-request.ts'
 import { createPage, decodeCursor } from '../http/cursor.ts'
-
-const REVIEW_COLUMNS = `id, critic_id AS "criticId", title_id AS "titleId", score, one_liner_ar AS "oneLinerAr",
-	one_liner_en AS "oneLinerEn", video_url AS "videoUrl", published_at AS "publishedAt"`
-
-const createPageQuery = (criticCondition: string): string => `
-	SELECT ${REVIEW_COLUMNS} FROM reviews
-	WHERE status = 'published' AND ${criticCondition} AND (published_at, id) < ($1, $2)
-		AND title_id NOT IN (SELECT id FROM titles WHERE removed_at IS NOT NULL)
-	ORDER BY published_at DESC, id DESC LIMIT $3`
-
-const ALL_CRITICS_QUERY = createPageQuery('true')
-
-/** Reads one page per critic from the index and merges them, so that the cost is independent of the page depth. */
-const SELECTED_CRITICS_QUERY = `
-	SELECT review.* FROM unnest($4::bigint[]) AS selected(critic_id),
-		LATERAL (${createPageQuery('reviews.critic_id = selected.critic_id')}) AS review
-	ORDER BY "publishedAt" DESC, id DESC LIMIT $3`
+import { ALL_CRITICS_PAGE_QUERY, CRITICS_AND_EXPERTS_PAGE_QUERY, CRITICS_PAGE_QUERY, TITLE_EXPERT_SCORES_QUERY, TITLE_REVIEWS_QUERY } from './review.queries.ts'
 
 const positionSchema = z.tuple([timestampSchema, idSchema])
 
@@ -47,16 +31,14 @@ export class ReviewsService {
 		return this.listReviewPage(user, query.followed ? user.followedCriticIds : null, query)
 	}
 
-	/** Lists published reviews, newest first. A null `criticIds` selects every critic. */
+	/** Lists the reviews and Expert scores of `criticIds`, newest first. Null selects all reviews and no Expert scores. */
 	async listReviewPage(
 		user: AuthenticatedUser,
 		criticIds: string[] | null,
 		{ cursor, limit }: PageQuery
 	): Promise<Page<FeedItem>> {
 		const position = cursor ? decodeCursor(positionSchema, cursor) : ['infinity', '0']
-		const rows = await (criticIds
-			? this.dataSource.query<ReviewRow[]>(SELECTED_CRITICS_QUERY, [...position, limit + 1, criticIds])
-			: this.dataSource.query<ReviewRow[]>(ALL_CRITICS_QUERY, [...position, limit + 1]))
+		const rows = await this.queryPageRows(user.id, criticIds, [...position, limit + 1])
 		const page = createPage(rows, limit, row => [row.publishedAt, row.id])
 		const items: FeedItem[] = []
 		for (const row of page.items) {
@@ -68,12 +50,22 @@ export class ReviewsService {
 
 	/** Lists the published reviews of `titleIds`: followed critics first, then newest first. */
 	async listTitleReviews(user: AuthenticatedUser, titleIds: string[]): Promise<Review[]> {
-		const rows = await this.dataSource.query<ReviewRow[]>(
-			`SELECT ${REVIEW_COLUMNS} FROM reviews WHERE title_id = ANY($1) AND status = 'published'
-			ORDER BY critic_id = ANY($2) DESC, published_at DESC, id DESC`,
-			[titleIds, user.followedCriticIds]
-		)
+		const rows = await this.dataSource.query<ReviewRow[]>(TITLE_REVIEWS_QUERY, [titleIds, user.followedCriticIds])
 		return Promise.all(rows.map(row => this.mapReview(user, row)))
+	}
+
+	async listTitleExpertScores(user: AuthenticatedUser, titleId: string): Promise<Review[]> {
+		const parameters = [titleId, user.followedCriticIds, user.id]
+		const rows = await this.dataSource.query<ReviewRow[]>(TITLE_EXPERT_SCORES_QUERY, parameters)
+		return Promise.all(rows.map(row => this.mapReview(user, row)))
+	}
+
+	private queryPageRows(userId: string, criticIds: string[] | null, pageParameters: unknown[]): Promise<ReviewRow[]> {
+		if (!criticIds) return this.dataSource.query(ALL_CRITICS_PAGE_QUERY, pageParameters)
+		const expertIds = criticIds.filter(criticId => this.catalogue.criticsById.get(criticId)?.summary.isExpertUser)
+		return expertIds.length === 0
+			? this.dataSource.query(CRITICS_PAGE_QUERY, [...pageParameters, criticIds])
+			: this.dataSource.query(CRITICS_AND_EXPERTS_PAGE_QUERY, [...pageParameters, criticIds, expertIds, userId])
 	}
 
 	private async mapReview(user: AuthenticatedUser, row: ReviewRow): Promise<Review> {

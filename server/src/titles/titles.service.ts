@@ -22,14 +22,15 @@ export class TitlesService {
 	async getDetail(user: AuthenticatedUser, titleId: string): Promise<TitleDetail> {
 		const title = await this.catalogue.requireTitle(titleId)
 		const fields = mapTitle(title, user.country)
-		const [synopsis, reviews, offers, showtimes] = await Promise.all([
+		const [synopsis, reviews, expertScores, offers, showtimes] = await Promise.all([
 			this.getSynopsis(title.id),
 			title.scores.length > 0 ? this.reviews.listTitleReviews(user, [title.id]) : [],
+			this.reviews.listTitleExpertScores(user, title.id),
 			fields.services.length > 0 ? this.availability.listOffers([title.id], user.country, user.serviceIds) : [],
 			title.showtimeCountries.includes(user.country) ? this.availability.listShowtimes(title.id, user.country) : []
 		])
 		const breakdown = hasTier(user.tier, 'pro') ? computeCriticBreakdown(title.scores, user.followedCriticIds) : null
-		return { ...fields, ...synopsis, originalLanguage: title.originalLanguage, reviews, offers, showtimes, breakdown }
+		return { ...fields, ...synopsis, originalLanguage: title.originalLanguage, reviews, expertScores, offers, showtimes, breakdown }
 	}
 
 	async getBreakdown(user: AuthenticatedUser, titleId: string): Promise<CriticBreakdown> {
