@@ -9,9 +9,13 @@ export const MAX_COMMENT_LENGTH = 500
 
 export const expertScoreInputSchema = z.object({
 	titleId: idSchema,
-	score: z.number().min(0).max(MAX_EXPERT_SCORE).refine(score => score % EXPERT_SCORE_STEP === 0, {
-		params: { ar: 'يجب أن تكون من مضاعفات 0.5', en: 'must be a multiple of 0.5' }
-	}),
+	score: z
+		.number()
+		.min(0)
+		.max(MAX_EXPERT_SCORE)
+		.refine(score => score % EXPERT_SCORE_STEP === 0, {
+			params: { ar: 'يجب أن تكون من مضاعفات 0.5', en: 'must be a multiple of 0.5' }
+		}),
 	comment: createLimitedTextSchema(MAX_COMMENT_LENGTH).default(''),
 	/** Sets the user's public name. Required when they have none. */
 	displayName: displayNameSchema.optional()

@@ -19,8 +19,15 @@ export class ExpertBlocksController {
 	constructor(private readonly blocks: ExpertBlocksService) {}
 
 	@Get()
-	@Endpoint({ access: 'user', summary: 'The Experts you have blocked', response: createPageSchema(criticSummarySchema) })
-	listBlockedExperts(@CurrentUser() user: User, @Query({ schema: pageQuerySchema }) query: PageQuery): Promise<Page<CriticSummary>> {
+	@Endpoint({
+		access: 'user',
+		summary: 'The Experts you have blocked',
+		response: createPageSchema(criticSummarySchema)
+	})
+	listBlockedExperts(
+		@CurrentUser() user: User,
+		@Query({ schema: pageQuerySchema }) query: PageQuery
+	): Promise<Page<CriticSummary>> {
 		return this.blocks.listBlockedExperts(user.id, query)
 	}
 

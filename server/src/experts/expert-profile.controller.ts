@@ -24,13 +24,19 @@ export class ExpertProfileController {
 
 	@Put()
 	@Endpoint({ access: 'expert', summary: 'Change your public name and bio', response: expertProfileSchema })
-	updateProfile(@CurrentUser() user: User, @Body({ schema: expertProfileInputSchema }) input: ExpertProfileInput): Promise<ExpertProfile> {
+	updateProfile(
+		@CurrentUser() user: User,
+		@Body({ schema: expertProfileInputSchema }) input: ExpertProfileInput
+	): Promise<ExpertProfile> {
 		return this.profiles.updateProfile(user, input)
 	}
 
 	@Post('verification')
 	@Endpoint({ access: 'expert', summary: 'Ask the editors for verification', response: expertProfileSchema })
-	requestVerification(@CurrentUser() user: User, @Body({ schema: verificationRequestSchema }) request: VerificationRequest): Promise<ExpertProfile> {
+	requestVerification(
+		@CurrentUser() user: User,
+		@Body({ schema: verificationRequestSchema }) request: VerificationRequest
+	): Promise<ExpertProfile> {
 		return this.profiles.requestVerification(user, request)
 	}
 }

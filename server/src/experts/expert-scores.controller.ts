@@ -24,7 +24,10 @@ export class ExpertScoresController {
 
 	@Post()
 	@Endpoint({ access: 'expert', summary: 'Create or replace your score of a title', response: expertScoreSchema })
-	saveScore(@CurrentUser() user: User, @Body({ schema: expertScoreInputSchema }) input: ExpertScoreInput): Promise<ExpertScore> {
+	saveScore(
+		@CurrentUser() user: User,
+		@Body({ schema: expertScoreInputSchema }) input: ExpertScoreInput
+	): Promise<ExpertScore> {
 		return this.scores.saveScore(user, input)
 	}
 

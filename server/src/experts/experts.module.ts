@@ -17,11 +17,23 @@ import { VerificationService } from './verification.service.ts'
 
 @Module({
 	imports: [
-		TypeOrmModule.forFeature([CommentReportEntity, CriticEntity, ExpertBlockEntity, ExpertScoreEntity, VerificationRequestEntity]),
+		TypeOrmModule.forFeature([
+			CommentReportEntity,
+			CriticEntity,
+			ExpertBlockEntity,
+			ExpertScoreEntity,
+			VerificationRequestEntity
+		]),
 		UsersModule
 	],
 	controllers: [ExpertBlocksController, ExpertProfileController, ExpertScoresController],
-	providers: [CommentModerationService, ExpertBlocksService, ExpertProfilesService, ExpertScoresService, VerificationService],
+	providers: [
+		CommentModerationService,
+		ExpertBlocksService,
+		ExpertProfilesService,
+		ExpertScoresService,
+		VerificationService
+	],
 	exports: [CommentModerationService, VerificationService]
 })
 export class ExpertsModule {}

@@ -14,7 +14,13 @@ import { CatalogueStore } from '../catalogue/catalogue.store.ts'
 import { mapTitle } from '../catalogue/title.mapper.ts'
 import type { AuthenticatedUser } from '../http/api-request.ts'
 import { createPage, decodeCursor } from '../http/cursor.ts'
-import { ALL_CRITICS_PAGE_QUERY, CRITICS_AND_EXPERTS_PAGE_QUERY, CRITICS_PAGE_QUERY, TITLE_EXPERT_SCORES_QUERY, TITLE_REVIEWS_QUERY } from './review.queries.ts'
+import {
+	ALL_CRITICS_PAGE_QUERY,
+	CRITICS_AND_EXPERTS_PAGE_QUERY,
+	CRITICS_PAGE_QUERY,
+	TITLE_EXPERT_SCORES_QUERY,
+	TITLE_REVIEWS_QUERY
+} from './review.queries.ts'
 
 const positionSchema = z.tuple([timestampSchema, idSchema])
 

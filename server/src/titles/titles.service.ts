@@ -30,7 +30,16 @@ export class TitlesService {
 			title.showtimeCountries.includes(user.country) ? this.availability.listShowtimes(title.id, user.country) : []
 		])
 		const breakdown = hasTier(user.tier, 'pro') ? computeCriticBreakdown(title.scores, user.followedCriticIds) : null
-		return { ...fields, ...synopsis, originalLanguage: title.originalLanguage, reviews, expertScores, offers, showtimes, breakdown }
+		return {
+			...fields,
+			...synopsis,
+			originalLanguage: title.originalLanguage,
+			reviews,
+			expertScores,
+			offers,
+			showtimes,
+			breakdown
+		}
 	}
 
 	async getBreakdown(user: AuthenticatedUser, titleId: string): Promise<CriticBreakdown> {
