@@ -1,1 +1,2 @@
-export {}
+export * from './phone.ts'
+export * from './sign-in-methods.ts'

@@ -1,3 +1,0 @@
-import type { AppleSignInService } from '@services'
-
-export const createBrowserAppleSignIn = (): AppleSignInService => ({})
