@@ -2,10 +2,14 @@ import { analyzeText } from './analyze-text.ts'
 import { listNameTerms } from './index-terms.ts'
 import { ensureCapacity, PostingLists } from './posting-lists.ts'
 
-/** A candidate shares at least this fraction of the number of terms that the best accepted candidate shares. */
-const MIN_RELATIVE_OVERLAP = 0.5
-/** Candidates with equal overlap are ordered by how close their length is to the query's, up to this difference. */
-const LENGTH_RANK_COUNT = 32
+/** A candidate shares at least this fraction of the query's terms. */
+const MIN_QUERY_OVERLAP = 0.34
+/** A candidate shares at least this fraction of the number of terms that the best candidate shares. */
+const MIN_RELATIVE_OVERLAP = 0.55
+/** Overlaps are counted in bytes. */
+const MAX_TERM_COUNT = 255
+/** Names with equal overlap are ordered by the difference between their length and the query's, up to this value. */
+const MAX_LENGTH_DIFFERENCE = 31
 
 export interface NameLookup {
 	terms: number[]
@@ -17,11 +21,13 @@ export interface NameLookup {
 
 export interface NameCandidate {
 	name: string
+	/** The number of terms that the name shares with the query. */
+	overlap: number
 	titleIndexes: number[]
 }
 
 /**
- * An inverted index from terms to distinct names, and from names to the titles that bear or once bore them.
+ * An inverted index from terms to distinct names, and from names to the titles that have or once had them.
  * It is append-only, so the caller checks that a title still has the name.
  */
 export class NameIndex {
@@ -30,30 +36,23 @@ export class NameIndex {
 	private readonly nameIdsByTerm = new PostingLists(16)
 	private readonly titleIndexesByNameId = new PostingLists(2)
 	private nameLengths: Int32Array = new Int32Array(0)
-	/** Scratch memory of a lookup: the number of shared terms by name id, which is zero between lookups. */
-	private overlaps: Int32Array = new Int32Array(0)
-	/** Scratch memory of a lookup: the ids of the names that share any term. */
-	private overlappingIds: Int32Array = new Int32Array(0)
+	/** The overlap of each name with the query of the current lookup. The buffer is reused between lookups. */
+	private overlaps = new Uint8Array(0)
 
 	addName(name: string, titleIndex: number): void {
 		this.titleIndexesByNameId.appendValue(this.idsByName.get(name) ?? this.indexName(name), titleIndex)
 	}
 
 	/** Returns the names that share the most terms with the query and have an accepted title. */
-	findCandidates(lookup: NameLookup): NameCandidate[] {
+	findCandidates({ terms, length, maxCandidateCount, acceptsTitle }: NameLookup): NameCandidate[] {
 		const candidates: NameCandidate[] = []
-		const overlappingIds = this.countOverlaps(lookup.terms)
-		let minOverlap = 1
-		for (let overlap = this.getHighestOverlap(overlappingIds); overlap >= minOverlap; overlap--) {
-			for (const nameId of this.listByLengthDifference(overlappingIds, overlap, lookup.length)) {
-				const titleIndexes = this.listAcceptedTitles(nameId, lookup.acceptsTitle)
-				if (titleIndexes.length > 0) candidates.push({ name: this.names[nameId], titleIndexes })
-				if (candidates.length === lookup.maxCandidateCount) break
-			}
-			if (candidates.length === lookup.maxCandidateCount) break
-			if (candidates.length > 0) minOverlap = Math.max(minOverlap, Math.floor(overlap * MIN_RELATIVE_OVERLAP))
+		for (const nameId of this.sortByOverlap(this.countOverlaps(terms.slice(0, MAX_TERM_COUNT)), length)) {
+			const overlap = this.overlaps[nameId]
+			const bestOverlap = candidates.at(0)?.overlap ?? overlap
+			if (candidates.length === maxCandidateCount || overlap < Math.floor(bestOverlap * MIN_RELATIVE_OVERLAP)) break
+			const titleIndexes = this.titleIndexesByNameId.listValues(nameId).filter(acceptsTitle)
+			if (titleIndexes.length > 0) candidates.push({ name: this.names[nameId], overlap, titleIndexes })
 		}
-		this.overlaps.fill(0, 0, this.names.length)
 		return candidates
 	}
 
@@ -62,46 +61,34 @@ export class NameIndex {
 		const analyzedName = analyzeText(name)
 		this.idsByName.set(name, nameId)
 		this.nameLengths = ensureCapacity(this.nameLengths, this.names.length)
-		this.overlaps = ensureCapacity(this.overlaps, this.names.length)
-		this.overlappingIds = ensureCapacity(this.overlappingIds, this.names.length)
 		this.nameLengths[nameId] = analyzedName.joinedStems.length
+		if (this.overlaps.length < this.nameLengths.length) this.overlaps = new Uint8Array(this.nameLengths.length)
 		for (const term of listNameTerms(analyzedName)) this.nameIdsByTerm.appendValue(term, nameId)
 		return nameId
 	}
 
-	/** Fills `overlaps` and returns the ids of the names that share any of `terms`. */
-	private countOverlaps(terms: number[]): Int32Array {
-		const { overlaps, overlappingIds } = this
-		let nameCount = 0
+	/** Fills `overlaps` and returns the ids of the names that share enough of `terms`. */
+	private countOverlaps(terms: number[]): number[] {
+		const overlaps = this.overlaps.fill(0)
+		const minOverlap = Math.max(1, Math.floor(terms.length * MIN_QUERY_OVERLAP))
+		const nameIds: number[] = []
 		const countName = (nameId: number): void => {
-			if (overlaps[nameId]++ === 0) overlappingIds[nameCount++] = nameId
+			if (++overlaps[nameId] === minOverlap) nameIds.push(nameId)
 		}
 		for (const term of terms) this.nameIdsByTerm.forEachValue(term, countName)
-		return overlappingIds.subarray(0, nameCount)
+		return nameIds
 	}
 
-	private getHighestOverlap(nameIds: Int32Array): number {
-		let highestOverlap = 0
-		for (const nameId of nameIds) highestOverlap = Math.max(highestOverlap, this.overlaps[nameId])
-		return highestOverlap
-	}
-
-	/** Bucket-sorts the names with exactly `overlap` shared terms by their distance from `length`. */
-	private *listByLengthDifference(nameIds: Int32Array, overlap: number, length: number): Generator<number> {
-		const buckets = Array.from({ length: LENGTH_RANK_COUNT }, (): number[] => [])
-		for (let index = 0; index < nameIds.length; index++) {
-			const nameId = nameIds[index]
-			if (this.overlaps[nameId] !== overlap) continue
-			buckets[Math.min(LENGTH_RANK_COUNT - 1, Math.abs(this.nameLengths[nameId] - length))].push(nameId)
+	/** Bucket-sorts `nameIds` by descending overlap, then by ascending difference from `length`. */
+	private *sortByOverlap(nameIds: number[], length: number): Generator<number> {
+		const bucketsByRank = new Map<number, number[]>()
+		for (const nameId of nameIds) {
+			const lengthDifference = Math.min(MAX_LENGTH_DIFFERENCE, Math.abs(this.nameLengths[nameId] - length))
+			const rank = lengthDifference - this.overlaps[nameId] * (MAX_LENGTH_DIFFERENCE + 1)
+			const bucket = bucketsByRank.get(rank)
+			if (bucket) bucket.push(nameId)
+			else bucketsByRank.set(rank, [nameId])
 		}
-		for (const bucket of buckets) yield* bucket
-	}
-
-	private listAcceptedTitles(nameId: number, acceptsTitle: NameLookup['acceptsTitle']): number[] {
-		const titleIndexes: number[] = []
-		this.titleIndexesByNameId.forEachValue(nameId, titleIndex => {
-			if (acceptsTitle(titleIndex)) titleIndexes.push(titleIndex)
-		})
-		return titleIndexes
+		for (const [, bucket] of [...bucketsByRank].sort(([first], [second]) => first - second)) yield* bucket
 	}
 }

@@ -1,5 +1,5 @@
 const INITIAL_CAPACITY = 1024
-const GROWTH_FACTOR = 1.5
+const GROWTH_FACTOR = 1.25
 
 /** Returns `array`, or a zero-padded copy when its length is below `minLength`. */
 export const ensureCapacity = (array: Int32Array, minLength: number): Int32Array => {
@@ -7,13 +7,6 @@ export const ensureCapacity = (array: Int32Array, minLength: number): Int32Array
 	const grownArray = new Int32Array(Math.max(INITIAL_CAPACITY, Math.ceil(minLength * GROWTH_FACTOR)))
 	grownArray.set(array)
 	return grownArray
-}
-
-/** Returns the top `bitCount` bits of the FNV-1a hash of `text`, multiplied once more to mix the last character. */
-export const hashText = (text: string, bitCount: number): number => {
-	let hash = 0x811c9dc5
-	for (let index = 0; index < text.length; index++) hash = Math.imul(hash ^ text.charCodeAt(index), 0x01000193)
-	return Math.imul(hash, 0x9e3779b1) >>> (32 - bitCount)
 }
 
 /**
@@ -47,6 +40,12 @@ export class PostingLists {
 			for (; offset > blockOffset; offset--) visitValue(slots[offset])
 			offset = slots[blockOffset]
 		}
+	}
+
+	listValues(key: number): number[] {
+		const values: number[] = []
+		this.forEachValue(key, value => values.push(value))
+		return values
 	}
 
 	private allocateBlock(previousValueOffset: number): number {

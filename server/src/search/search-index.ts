@@ -29,10 +29,15 @@ export interface HitRange {
 
 type TitlePredicate = (titleIndex: number) => boolean
 
-const MATCHERS = [
-	{ listTerms: listSpellingQueryTerms, scoreName: scoreSpelling },
-	{ listTerms: listSoundQueryTerms, scoreName: scoreSound }
-]
+const SPELLING = { listTerms: listSpellingQueryTerms, scoreName: scoreSpelling }
+const SOUND = { listTerms: listSoundQueryTerms, scoreName: scoreSound }
+/** The weights put a person's exact name below a title's prefix and above a title with a typo. */
+const MATCH_PASSES = [
+	{ ...SPELLING, field: 'title', weight: 1, maxCandidateCount: 80 },
+	{ ...SPELLING, field: 'person', weight: 0.76, maxCandidateCount: 15 },
+	{ ...SOUND, field: 'title', weight: 1, maxCandidateCount: 30 },
+	{ ...SOUND, field: 'person', weight: 0.92, maxCandidateCount: 8 }
+] as const
 /** Prominence orders matches of one kind. It is smaller than the gap between an exact match and any other. */
 const PROMINENCE_BONUS = 2.5
 /** Keeps a title that is literally named "Wonder Woman 1984" above a "Wonder Woman" of 1984. */
@@ -49,10 +54,10 @@ const selectHits = (hits: SearchHit[], { after, limit }: HitRange): SearchHit[] 
 
 /** Ranks the titles of the catalogue. Candidates come from inverted indexes and are then scored exactly. */
 export class SearchIndex {
-	private readonly fields = [
-		{ names: new NameIndex(), listNames: listTitleNames, isPerson: false, weight: 1, maxCandidateCount: 100 },
-		{ names: new NameIndex(), listNames: listPersonNames, isPerson: true, weight: 0.76, maxCandidateCount: 20 }
-	]
+	private readonly fields = {
+		title: { names: new NameIndex(), listNames: listTitleNames },
+		person: { names: new NameIndex(), listNames: listPersonNames }
+	}
 	/** Copies of title properties by CatalogueTitle.index, which a scan reads without touching the titles. */
 	private masks: Int32Array = new Int32Array(0)
 	private prominences: Int32Array = new Int32Array(0)
@@ -67,7 +72,7 @@ export class SearchIndex {
 			const title = change.current
 			this.masks[title.index] = getTitleMask(title)
 			this.prominences[title.index] = computeProminence(title)
-			for (const { names, listNames } of this.fields) {
+			for (const { names, listNames } of Object.values(this.fields)) {
 				for (const name of listAddedNames(change, listNames)) names.addName(name, title.index)
 			}
 		}
@@ -115,18 +120,17 @@ export class SearchIndex {
 	/** Returns one hit for each matching name of each accepted title. */
 	private matchNames(query: AnalyzedText, acceptsTitle: TitlePredicate): SearchHit[] {
 		const hits: SearchHit[] = []
-		for (const { listTerms, scoreName } of MATCHERS) {
-			const lookup = { terms: listTerms(query), length: query.joinedStems.length, acceptsTitle }
-			for (const { names, listNames, isPerson, weight, maxCandidateCount } of this.fields) {
-				for (const { name, titleIndexes } of names.findCandidates({ ...lookup, maxCandidateCount })) {
-					const nameScore = weight * scoreName(query, analyzeText(name))
-					if (nameScore <= 0) continue
-					for (const titleIndex of titleIndexes) {
-						const title = this.titles[titleIndex]
-						if (!listNames(title).includes(name)) continue
-						const score = nameScore + (PROMINENCE_BONUS * this.prominences[titleIndex]) / MAX_PROMINENCE
-						hits.push({ score, titleId: title.id, title, personName: isPerson ? name : null })
-					}
+		for (const { listTerms, scoreName, field, weight, maxCandidateCount } of MATCH_PASSES) {
+			const { names, listNames } = this.fields[field]
+			const lookup = { terms: listTerms(query), length: query.joinedStems.length, maxCandidateCount, acceptsTitle }
+			for (const { name, titleIndexes } of names.findCandidates(lookup)) {
+				const nameScore = weight * scoreName(query, analyzeText(name))
+				if (nameScore <= 0) continue
+				for (const titleIndex of titleIndexes) {
+					const title = this.titles[titleIndex]
+					if (!listNames(title).includes(name)) continue
+					const score = nameScore + (PROMINENCE_BONUS * this.prominences[titleIndex]) / MAX_PROMINENCE
+					hits.push({ score, titleId: title.id, title, personName: field === 'person' ? name : null })
 				}
 			}
 		}

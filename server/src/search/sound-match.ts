@@ -7,9 +7,11 @@ const WHOLE_NAME_SCORE = 72
 const SKIPPED_START_COST = 9
 const SKIPPED_END_COST = 8
 /** The cost that a match may reach grows with the length of the query. */
-const BASE_COST_LIMIT = 4
-const COST_LIMIT_PER_LETTER = 1.3
+const BASE_COST_LIMIT = 5
+const COST_LIMIT_PER_LETTER = 1.1
 const MAX_COST_LIMIT = 40
+/** What a match at the cost limit loses. */
+const MAX_PENALTY = 26
 
 /** One row of the alignment matrix: element n is the lowest cost of consuming n Latin letters. */
 type CostRow = number[]
@@ -82,5 +84,5 @@ export const scoreSound = (query: AnalyzedText, name: AnalyzedText): number => {
 	const costLimit = Math.min(MAX_COST_LIMIT, BASE_COST_LIMIT + COST_LIMIT_PER_LETTER * query.joined.length)
 	const alignQuery = query.script === 'latin' ? alignLatinQuery : alignArabicQuery
 	const cost = alignQuery(query, name, costLimit)
-	return cost <= costLimit ? WHOLE_NAME_SCORE - cost : 0
+	return cost <= costLimit ? WHOLE_NAME_SCORE - (MAX_PENALTY * cost) / costLimit : 0
 }

@@ -33,10 +33,11 @@ const SPELLING_COSTS: Record<string, Record<string, number>> = {
 	ي: { y: 0, i: 0, ee: 0, ei: 0, ai: 0, iy: 0, e: 1, 2: 1, '': 5 }
 }
 
-/** At the end of a word, ه also stands for ة and ي for ى. */
+/** At the end of a word, ه also stands for ة, ي for ى and ا for the ending "an". */
 const WORD_FINAL_SPELLING_COSTS: Record<string, Record<string, number>> = {
 	ه: { a: 0, h: 0, ah: 0, eh: 0, at: 1, et: 1, e: 1, t: 2, o: 2, u: 2, i: 3, '': 5 },
-	ي: { ...SPELLING_COSTS.ي, a: 1 }
+	ي: { ...SPELLING_COSTS.ي, a: 1 },
+	ا: { ...SPELLING_COSTS.ا, an: 3 }
 }
 
 /** At the start of a word, ا carries any vowel. */
