@@ -1,0 +1,3 @@
+export * from './ArrivalList'
+export * from './CinemaCard'
+export * from './FilterChips'
