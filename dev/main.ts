@@ -3,7 +3,7 @@ import { createServer as createViteServer } from 'vite'
 import { migrateDatabase, runWithDatabase } from '../server/src/database/data-source.ts'
 import { runEntryPoint } from '../server/src/platform/startup-error.ts'
 import { createDatabaseIfMissing, getDevDatabaseUrl } from './database.ts'
-import { createTestLogins, loadDemoCatalogue } from './demo/load-demo-data.ts'
+import { createTestLogins, loadDemoCatalogue, TEST_LOGINS } from './demo/load-demo-data.ts'
 import { startDevServer } from './dev-server.ts'
 import { LOOPBACK_HOST, serveInbox, startInbox } from './inbox.ts'
 import { createApiProxy, createPreviewConfig } from './preview-config.ts'
@@ -24,12 +24,29 @@ await runEntryPoint(async () => {
 
 	const inbox = await startInbox(({ to, text }) => console.log(`Mail to ${to}: ${text.split('\n')[0]}`))
 	await serveInbox(inbox, PORTS.inbox)
-	await startDevServer({ DATABASE_URL: databaseUrl, SMTP_URL: inbox.smtpUrl, PORT: String(PORTS.api) })
+	await startDevServer({
+		DATABASE_URL: databaseUrl,
+		SMTP_URL: inbox.smtpUrl,
+		PORT: String(PORTS.api),
+		SMS_GATEWAY_ADDRESS: '{number}@sms.sahra.example'
+	})
 
 	const preview = await createViteServer({
 		...createPreviewConfig('development'),
 		server: { host: LOOPBACK_HOST, port: PORTS.preview, strictPort: true, proxy: createApiProxy(formatUrl(PORTS.api)) }
 	})
 	await preview.listen()
-	console.log(`App ${formatUrl(PORTS.preview)}/phone.html`)
+	const editorConsole = await createViteServer({ configFile: 'console/vite.config.ts', logLevel: 'warn' })
+	await editorConsole.listen()
+
+	console.log(`
+Sahra is running.
+  App      ${formatUrl(PORTS.preview)}  (in a phone frame: ${formatUrl(PORTS.preview)}/phone.html)
+  Console  ${formatUrl(PORTS.console)}/console/
+  API      ${formatUrl(PORTS.api)}  (described at ${formatUrl(PORTS.api)}/openapi.json)
+  Inbox    ${formatUrl(PORTS.inbox)}
+
+Sign in with any e-mail address. The code is printed here and shown in the inbox.
+Test logins: ${TEST_LOGINS.map(login => login.email).join(', ')}
+`)
 })

@@ -11,8 +11,8 @@ import { createApiProxy } from '../../dev/preview-config.ts'
 export const expect = playwrightExpect.configure({ timeout: 20_000 })
 
 const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome']
-/** Chromium logs every 4xx response and failed request, which tests cause on purpose. */
-const NETWORK_LOG_PATTERN = /^Failed to load resource/
+/** Notices about conditions that tests cause on purpose: a failed request, and the reduced-motion setting. */
+const EXPECTED_LOG_PATTERN = /^(Failed to load resource|\[Reanimated\] Reduced motion setting is enabled)/
 
 function findChromium() {
 	const candidates = process.env.PATH.split(path.delimiter).flatMap(directory =>
@@ -81,7 +81,7 @@ export async function startTestBrowser(server) {
 		const page = await context.newPage()
 		page.on('pageerror', error => consoleProblems.push(error.stack))
 		page.on('console', message => {
-			const isProblem = ['error', 'warning'].includes(message.type()) && !NETWORK_LOG_PATTERN.test(message.text())
+			const isProblem = ['error', 'warning'].includes(message.type()) && !EXPECTED_LOG_PATTERN.test(message.text())
 			if (isProblem) consoleProblems.push(message.text())
 		})
 		return { page, context, openedUrls }

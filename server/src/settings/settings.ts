@@ -1,6 +1,6 @@
 import { z } from 'zod'
 import { StartupError } from '../platform/startup-error.ts'
-import { vendorSettingsShape } from './vendor-settings.ts'
+import { requireCompleteVendorGroups, vendorSettingsShape } from './vendor-settings.ts'
 
 export const SETTINGS = Symbol('Settings')
 
@@ -8,22 +8,24 @@ export const databaseSettingsSchema = z.object({
 	DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: 'must be a postgres:// address' })
 })
 
-export const settingsSchema = databaseSettingsSchema.extend({
-	AUTH_SECRET: z.string().min(32, 'must have at least 32 characters'),
-	PUBLIC_URL: z
-		.url({ protocol: /^https?$/, error: 'must be an https:// address' })
-		.overwrite(url => url.replace(/\/$/, '')),
-	SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// address' }),
-	MAIL_FROM: z.string().includes('@', 'must contain an e-mail address'),
-	HOST: z.string().default('127.0.0.1'),
-	PORT: z.coerce.number().int().min(0).max(65535).default(3000),
-	/** Comma-separated addresses or CIDR ranges of the reverse proxies whose X-Forwarded-For is trusted. */
-	TRUSTED_PROXIES: z.string().default('loopback'),
-	LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
-	/** The built console. Defaults to console/dist. */
-	CONSOLE_DIRECTORY: z.string().optional(),
-	...vendorSettingsShape
-})
+export const settingsSchema = databaseSettingsSchema
+	.extend({
+		AUTH_SECRET: z.string().min(32, 'must have at least 32 characters'),
+		PUBLIC_URL: z
+			.url({ protocol: /^https?$/, error: 'must be an https:// address' })
+			.overwrite(url => url.replace(/\/$/, '')),
+		SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// address' }),
+		MAIL_FROM: z.string().includes('@', 'must contain an e-mail address'),
+		HOST: z.string().default('127.0.0.1'),
+		PORT: z.coerce.number().int().min(0).max(65535).default(3000),
+		/** Comma-separated addresses or CIDR ranges of the reverse proxies whose X-Forwarded-For is trusted. */
+		TRUSTED_PROXIES: z.string().default('loopback'),
+		LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+		/** The built console. Defaults to console/dist. */
+		CONSOLE_DIRECTORY: z.string().optional(),
+		...vendorSettingsShape
+	})
+	.superRefine(requireCompleteVendorGroups)
 export type Settings = z.infer<typeof settingsSchema>
 
 /** Validates `environment` against `schema`. An empty variable counts as unset. Errors never include values. */
