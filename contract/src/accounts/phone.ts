@@ -1,4 +1,4 @@
-import { parsePhoneNumberFromString } from 'libphonenumber-js/mobile'
+import { getCountryCallingCode, parsePhoneNumberFromString } from 'libphonenumber-js/mobile'
 import { z } from 'zod'
 import { COUNTRIES, type Country, type LocalizedText } from '../vocabulary/index.ts'
 
@@ -21,3 +21,5 @@ export const createPhoneSchema = (defaultCountry?: Country): z.ZodString =>
 		.max(40)
 		.overwrite(text => normalizePhone(text, defaultCountry))
 		.refine(phone => phone !== '', { params: INVALID_PHONE_MESSAGE })
+
+export const formatCallingCode = (country: Country): string => `+${getCountryCallingCode(country)}`

@@ -13,7 +13,29 @@ export const account = {
 		signIn: 'دخول',
 		resendCode: 'أرسل رمزًا جديدًا',
 		resendCodeIn: 'رمز جديد بعد {{seconds}} ث',
-		changeEmail: 'غيّر البريد'
+		changeEmail: 'غيّر البريد',
+		changePhone: 'غيّر الرقم',
+		phoneLabel: 'رقم الهاتف المحمول',
+		phoneInvalid: 'اكتب رقم محمول صحيحًا من إحدى دول سهرة التسع.',
+		or: 'أو',
+		useEmail: 'ادخل بالبريد الإلكتروني',
+		usePhone: 'ادخل برقم الهاتف',
+		consent: 'بدخولك توافق على',
+		deleteTitle: 'حذف الحساب',
+		deleteMessage: 'سنحذف ما يلي نهائيًا من سهرة ومن هذا الهاتف، ونسجّل خروجك من كل أجهزتك:',
+		deletedData: {
+			identity: 'بريدك ورقم هاتفك وربط حساب Apple',
+			library: 'مكتبتك وتقييماتك وقائمة المشاهدة',
+			activity: 'متابعاتك وجولاتك وتنبيهاتك',
+			expert: 'ملف الخبير بدرجاته وتعليقاته'
+		},
+		billingTitle: 'الاشتراك يُلغى من المتجر',
+		billingMessage: 'حذف الحساب لا يوقف الدفع. إن كان لديك اشتراك فألغِه من المتجر الذي اشتركت منه.',
+		deleteAccount: 'احذف حسابي',
+		confirmDeleteTitle: 'هل تحذف حسابك نهائيًا؟',
+		confirmDeleteMessage: 'لا يمكن استرجاع مكتبتك أو أي من بياناتك بعد الحذف.',
+		confirmDelete: 'احذفه نهائيًا',
+		accountDeleted: 'حذفنا حسابك وبياناتك'
 	},
 	en: {
 		signInTitle: 'Welcome to Sahra',
@@ -29,6 +51,29 @@ export const account = {
 		signIn: 'Sign in',
 		resendCode: 'Send a new code',
 		resendCodeIn: 'New code in {{seconds}}s',
-		changeEmail: 'Change e-mail'
+		changeEmail: 'Change e-mail',
+		changePhone: 'Change number',
+		phoneLabel: 'Mobile number',
+		phoneInvalid: 'Enter a valid mobile number from one of Sahra’s nine countries.',
+		or: 'or',
+		useEmail: 'Continue with e-mail',
+		usePhone: 'Continue with phone',
+		consent: 'By signing in you agree to our',
+		deleteTitle: 'Delete account',
+		deleteMessage: 'We will permanently delete the following from Sahra and this phone, and sign you out everywhere:',
+		deletedData: {
+			identity: 'Your e-mail, phone number and Apple link',
+			library: 'Your library, ratings and watchlist',
+			activity: 'Your follows, journeys and notifications',
+			expert: 'Your Expert profile, scores and comments'
+		},
+		billingTitle: 'Subscriptions are cancelled in the store',
+		billingMessage:
+			'Deleting your account does not stop billing. If you subscribe, cancel in the store you bought from.',
+		deleteAccount: 'Delete my account',
+		confirmDeleteTitle: 'Delete your account for good?',
+		confirmDeleteMessage: 'Your library and the rest of your data cannot be recovered afterwards.',
+		confirmDelete: 'Delete permanently',
+		accountDeleted: 'Your account and data were deleted'
 	}
 }

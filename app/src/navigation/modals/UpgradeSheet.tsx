@@ -1,19 +1,25 @@
-import { Button, Card, Icon, Text } from '@components/atoms'
+import { Button, Text } from '@components/atoms'
 import { Sheet } from '@components/molecules'
-import { BellIcon, ChartColumnIcon, InfinityIcon, ShuffleIcon } from '@icons'
+import { IconList } from '@components/organisms/subscription'
+import { BadgeCheckIcon, BellIcon, ChartColumnIcon, InfinityIcon, PencilIcon, PinIcon, ShuffleIcon } from '@icons'
 import { useAppDispatch, useAppSelector } from '@store'
+import { selectTier } from '@store/session'
 import { upgradeSheetClosed } from '@store/ui'
 import type { FC } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
-import { StyleSheet } from 'react-native-unistyles'
 import { useAppNavigation } from '../navigation.types'
 
-const BENEFITS = [
-	{ key: 'journeys', icon: InfinityIcon },
-	{ key: 'swap', icon: ShuffleIcon },
-	{ key: 'alerts', icon: BellIcon },
-	{ key: 'breakdown', icon: ChartColumnIcon }
+const PRO_BENEFITS = [
+	{ labelKey: 'benefits.journeys', icon: InfinityIcon },
+	{ labelKey: 'benefits.swap', icon: ShuffleIcon },
+	{ labelKey: 'benefits.alerts', icon: BellIcon },
+	{ labelKey: 'benefits.breakdown', icon: ChartColumnIcon }
+] as const
+
+const EXPERT_BENEFITS = [
+	{ labelKey: 'features.scores', icon: PencilIcon },
+	{ labelKey: 'features.profile', icon: BadgeCheckIcon },
+	{ labelKey: 'features.pinning', icon: PinIcon }
 ] as const
 
 export const UpgradeSheet: FC = () => {
@@ -22,29 +28,20 @@ export const UpgradeSheet: FC = () => {
 	const navigation = useAppNavigation()
 	const isOpen = useAppSelector(state => state.ui.isUpgradeSheetOpen)
 	const message = useAppSelector(state => state.ui.upgradeMessage)
+	const benefits = useAppSelector(selectTier) === 'free' ? PRO_BENEFITS : EXPERT_BENEFITS
 
+	const closeSheet = (): void => void dispatch(upgradeSheetClosed())
 	const openPlans = (): void => {
-		dispatch(upgradeSheetClosed())
+		closeSheet()
 		navigation.navigate('Subscription')
 	}
 
 	return (
-		<Sheet title={t('upgradeTitle')} isOpen={isOpen} onClose={() => dispatch(upgradeSheetClosed())}>
+		<Sheet title={t('upgradeTitle')} isOpen={isOpen} onClose={closeSheet}>
 			<Text color='textMuted'>{message}</Text>
-			<Card>
-				{BENEFITS.map(({ key, icon }) => (
-					<View key={key} style={styles.benefit}>
-						<Icon source={icon} size={20} color='link' />
-						<Text style={styles.benefitText}>{t(`benefits.${key}`)}</Text>
-					</View>
-				))}
-			</Card>
+			<IconList items={benefits.map(({ labelKey, icon }) => ({ icon, label: t(labelKey) }))} iconColor='link' />
 			<Button label={t('seePlans')} onPress={openPlans} />
+			<Button label={t('notNow')} variant='text' isCompact onPress={closeSheet} />
 		</Sheet>
 	)
 }
-
-const styles = StyleSheet.create(theme => ({
-	benefit: { flexDirection: 'row', alignItems: 'center', gap: theme.space.md },
-	benefitText: { flex: 1 }
-}))

@@ -1,3 +1,3 @@
-import type { FeatureContext } from '@store'
-
-export const initializeSubscription: (context: FeatureContext) => void = () => undefined
+export * from './subscription.actions'
+export * from './subscription.api'
+export * from './subscription.listeners'

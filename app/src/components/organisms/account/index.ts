@@ -1,3 +1,5 @@
 export * from './CodeForm'
-export * from './EmailForm'
+export * from './LegalLinks'
+export * from './OtherSignInMethods'
+export * from './RecipientForm'
 export * from './SignInHeader'

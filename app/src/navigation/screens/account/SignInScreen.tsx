@@ -1,55 +1,65 @@
 import { Button, Text } from '@components/atoms'
 import { Screen, ScrollContent } from '@components/molecules'
-import { CodeForm, EmailForm, SignInHeader } from '@components/organisms/account'
-import { useAppDispatch, useAppSelector } from '@store'
-import {
-	completeSignIn,
-	selectCountry,
-	selectLanguage,
-	useSendEmailCodeMutation,
-	useVerifyEmailCodeMutation
-} from '@store/session'
+import { CodeForm, LegalLinks, OtherSignInMethods, RecipientForm, SignInHeader } from '@components/organisms/account'
+import { usePreventRemove } from '@react-navigation/native'
+import { useAppDispatch } from '@store'
+import { type CodeRecipient, sendSignInCode, signInWithCode } from '@store/account'
 import { type FC, useState } from 'react'
 import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { StyleSheet } from 'react-native-unistyles'
+
+/** Keeps the plus sign of a phone number on its left in an Arabic layout. */
+const LEFT_TO_RIGHT_MARK = '\u200E'
 
 export const SignInScreen: FC = () => {
 	const { t } = useTranslation('account')
 	const dispatch = useAppDispatch()
-	const language = useAppSelector(selectLanguage)
-	const country = useAppSelector(selectCountry) ?? undefined
-	const [sendEmailCode] = useSendEmailCodeMutation()
-	const [verifyEmailCode] = useVerifyEmailCodeMutation()
-	const [email, setEmail] = useState('')
+	const [recipient, setRecipient] = useState<CodeRecipient>({ method: 'email', address: '' })
 	const [isCodeSent, setIsCodeSent] = useState(false)
 
-	const sendCode = async (values: { email: string }): Promise<void> => {
-		await sendEmailCode({ ...values, language }).unwrap()
-		setEmail(values.email)
+	const editRecipient = (): void => setIsCodeSent(false)
+	const sendCode = async (newRecipient: CodeRecipient): Promise<void> => {
+		await dispatch(sendSignInCode(newRecipient))
+		setRecipient(newRecipient)
 		setIsCodeSent(true)
 	}
-	const verifyCode = async (code: string): Promise<void> =>
-		dispatch(completeSignIn(await verifyEmailCode({ email, code, language, country }).unwrap()))
+	usePreventRemove(isCodeSent, editRecipient)
 
 	return (
 		<Screen>
-			<ScrollContent isNarrow>
-				{isCodeSent ? (
-					<>
-						<SignInHeader title={t('codeTitle')} message={t('codeMessage')}>
-							<Text variant='bodyStrong' align='center'>
-								{email}
-							</Text>
-						</SignInHeader>
-						<CodeForm onSubmit={verifyCode} onResend={() => sendCode({ email })} />
-						<Button label={t('changeEmail')} variant='text' onPress={() => setIsCodeSent(false)} />
-					</>
-				) : (
-					<>
-						<SignInHeader title={t('signInTitle')} message={t('signInMessage')} />
-						<EmailForm defaultEmail={email} onSubmit={sendCode} />
-					</>
-				)}
-			</ScrollContent>
+			{isCodeSent ? (
+				<ScrollContent isNarrow>
+					<SignInHeader title={t('codeTitle')} message={t('codeMessage')}>
+						<Text variant='bodyStrong' align='center'>
+							{LEFT_TO_RIGHT_MARK + recipient.address}
+						</Text>
+					</SignInHeader>
+					<CodeForm onSubmit={code => dispatch(signInWithCode(recipient, code))} onResend={() => sendCode(recipient)} />
+					<Button
+						label={t(recipient.method === 'email' ? 'changeEmail' : 'changePhone')}
+						variant='text'
+						onPress={editRecipient}
+					/>
+				</ScrollContent>
+			) : (
+				<ScrollContent isNarrow>
+					<SignInHeader title={t('signInTitle')} message={t('signInMessage')} />
+					<RecipientForm key={recipient.method} defaultRecipient={recipient} onSubmit={sendCode} />
+					<OtherSignInMethods
+						currentMethod={recipient.method}
+						onSelectMethod={method => setRecipient({ method, address: '' })}
+					/>
+					<View style={styles.consent}>
+						<Text variant='caption' color='textMuted' align='center'>
+							{t('consent')}
+						</Text>
+						<LegalLinks />
+					</View>
+				</ScrollContent>
+			)}
 		</Screen>
 	)
 }
+
+const styles = StyleSheet.create({ consent: { marginTop: 'auto' } })

@@ -1,0 +1,6 @@
+export * from './CurrentPlanCard'
+export * from './IconList'
+export * from './PlanComparison'
+export * from './PlanPicker'
+export * from './PurchaseButton'
+export * from './SubscriptionTerms'

@@ -1,0 +1,2 @@
+export * from './account.actions'
+export * from './account.api'
