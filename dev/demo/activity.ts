@@ -17,8 +17,9 @@ export interface DemoTaste {
 
 interface DemoLibraryEntry {
 	externalId: string
-	/** Null for a watchlist entry. */
-	watchedAt: Date | null
+	/** False for a watchlist entry. */
+	watched: boolean
+	addedAt: Date
 	rating: number | null
 	liked: boolean
 	favourite: boolean
@@ -26,7 +27,7 @@ interface DemoLibraryEntry {
 
 const WATCHED_COUNT = 36
 const WATCHLIST_COUNT = 12
-const DAYS_BETWEEN_VIEWINGS = 6
+const DAYS_BETWEEN_ENTRIES = 6
 const MAX_RATING = 5
 const MIN_LIKED_RATING = 4.5
 const MIN_WATCHLIST_SCORE = 8
@@ -45,6 +46,7 @@ function createLibraryEntries({ criticIds, favouriteTitleIds }: DemoTaste, now: 
 		review => review.externalId
 	)
 
+	const getEntryDate = (index: number): Date => addDays(now, -1 - index * DAYS_BETWEEN_ENTRIES)
 	const viewings = [
 		...reviews.slice(0, WATCHED_COUNT).map(({ externalId, score }, index) => ({
 			externalId,
@@ -54,7 +56,8 @@ function createLibraryEntries({ criticIds, favouriteTitleIds }: DemoTaste, now: 
 	]
 	const watchedEntries = viewings.map(({ externalId, rating }, index) => ({
 		externalId,
-		watchedAt: addDays(now, -1 - index * DAYS_BETWEEN_VIEWINGS),
+		watched: true,
+		addedAt: getEntryDate(index),
 		rating,
 		liked: rating !== null && rating >= MIN_LIKED_RATING,
 		favourite: favouriteTitleIds.includes(externalId)
@@ -63,7 +66,14 @@ function createLibraryEntries({ criticIds, favouriteTitleIds }: DemoTaste, now: 
 		.slice(WATCHED_COUNT)
 		.filter(review => Number(review.score) >= MIN_WATCHLIST_SCORE)
 		.slice(0, WATCHLIST_COUNT)
-		.map(({ externalId }) => ({ externalId, watchedAt: null, rating: null, liked: false, favourite: false }))
+		.map(({ externalId }, index) => ({
+			externalId,
+			watched: false,
+			addedAt: getEntryDate(index),
+			rating: null,
+			liked: false,
+			favourite: false
+		}))
 	return [...watchedEntries, ...watchlistEntries]
 }
 
@@ -73,16 +83,21 @@ async function insertLibraryEntries(
 	entries: DemoLibraryEntry[]
 ): Promise<void> {
 	await manager.query(
-		`INSERT INTO library_entries (user_id, title_id, watched, watched_at, rating, liked, on_watchlist, favourite)
-		SELECT $1, titles.id, "watchedAt" IS NOT NULL, "watchedAt", rating, liked, "watchedAt" IS NULL, favourite
-		FROM jsonb_to_recordset($2)
-			AS entries("externalId" text, "watchedAt" timestamptz, rating real, liked boolean, favourite boolean)
+		`INSERT INTO library_entries (user_id, title_id, watched, rating, liked, on_watchlist, favourite,
+			watched_at, rated_at, liked_at, watchlisted_at)
+		SELECT $1, titles.id, watched, rating, liked, NOT watched, favourite,
+			CASE WHEN watched THEN "addedAt" END,
+			CASE WHEN rating IS NOT NULL THEN "addedAt" END,
+			CASE WHEN liked THEN "addedAt" END,
+			CASE WHEN NOT watched THEN "addedAt" END
+		FROM jsonb_to_recordset($2) AS entries(
+			"externalId" text, watched boolean, "addedAt" timestamptz, rating real, liked boolean, favourite boolean)
 		JOIN titles ON titles.external_id = entries."externalId"`,
 		[userId, JSON.stringify(entries)]
 	)
 }
 
-/** Gives `userId` follows, services and a library. Does nothing without the demo critics or if the user has a library. */
+/** Gives `userId` follows, services and a library, unless they have a library or the demo critics are absent. */
 export async function createDemoActivity(manager: EntityManager, userId: string, taste: DemoTaste): Promise<void> {
 	const critics = await manager.findBy(CriticEntity, { externalId: In(taste.criticIds) })
 	if (critics.length === 0 || (await manager.existsBy(LibraryEntryEntity, { userId }))) return
