@@ -15,7 +15,6 @@ export type TastePerson = z.infer<typeof tastePersonSchema>
 export const tasteSchema = z.object({
 	/** The number of rated or watched titles. */
 	titleCount: z.number(),
-	ratingCount: z.number(),
 	meanRating: z.number().nullable(),
 	genres: z.array(tasteTotalSchema.extend({ genre: z.enum(GENRES) })),
 	decades: z.array(tasteTotalSchema.extend({ decade: z.number() })),

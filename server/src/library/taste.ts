@@ -44,7 +44,6 @@ export const computeTaste = (samples: TasteSample[]): Taste => {
 	const ratings = samples.map(sample => sample.rating).filter(rating => rating !== null)
 	return {
 		titleCount: samples.length,
-		ratingCount: ratings.length,
 		meanRating: ratings.length > 0 ? round(mean(ratings), 1) : null,
 		genres: rankKeys(samples, title => title.genres, TOP_GENRE_COUNT).map(([genre, total]) => ({ genre, ...total })),
 		decades: rankKeys(samples, getDecades, TOP_DECADE_COUNT).map(([decade, total]) => ({ decade, ...total })),

@@ -1,5 +1,6 @@
-import type { FeatureContext } from '@store'
-
-export const initializeLibrary: (context: FeatureContext) => void = () => undefined
-export const libraryReducer = (): null => null
-export const selectPendingEditCount = (): number => 0
+export * from './library.actions'
+export * from './library.listeners'
+export * from './library.selectors'
+export { libraryReducer } from './library.slice'
+export type { LocalEntry } from './library.types'
+export { useGetTasteQuery, useListDeckQuery } from './taste.api'

@@ -1,4 +1,7 @@
-import type { TitleSummary } from '@sahra/contract'
-import type { FC } from 'react'
-
-export const LibraryActions: FC<{ title: TitleSummary }> = () => null
+export * from './FavouritesRail'
+export * from './LibraryActions'
+export * from './LibraryEntryList'
+export * from './LibraryShortcuts'
+export * from './LibrarySyncStatus'
+export * from './MirroredSvg'
+export * from './RatingInput'

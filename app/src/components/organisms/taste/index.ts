@@ -1,0 +1,4 @@
+export * from './DeckCard'
+export * from './TasteCard'
+export * from './TasteCharts'
+export * from './TasteProgress'

@@ -1,0 +1,85 @@
+import { createSelector } from '@reduxjs/toolkit'
+import {
+	convertEditToChange,
+	EMPTY_LIBRARY_STATE,
+	getTitleName,
+	type Language,
+	type LibraryList,
+	type LibraryState,
+	LIST_DATE_FIELDS,
+	mergeLibraryChange
+} from '@sahra/contract'
+import type { RootState } from '@store'
+import { sumBy } from 'es-toolkit/math'
+import { getShardIndex, upsertEntries } from './library.shards'
+import { createIncrementalSorter } from './library.sorting'
+import type { LocalEntry } from './library.types'
+
+export type LibrarySort = 'date' | 'title'
+
+export interface LibraryView {
+	list: LibraryList | 'favourite' | 'notInterested'
+	sort: LibrarySort
+	/** Limits the view to titles that stream on one of these services. */
+	serviceIds?: string[]
+}
+
+export const selectPendingEditCount = (state: RootState): number => state.library.queue.length
+export const selectIsLibrarySyncing = (state: RootState): boolean => state.library.isSyncing
+export const selectHasLibrarySyncFailed = (state: RootState): boolean => state.library.failureCount > 0
+/** Null until this device has a complete copy of the library. */
+export const selectLibrarySyncedAt = (state: RootState): number | null => state.library.checkpoint?.syncedAt ?? null
+
+/** The server's entries with the queued edits applied. A refused edit is reverted by leaving the queue. */
+const selectOptimisticShards = createSelector(
+	[(state: RootState) => state.library.shards, (state: RootState) => state.library.queue],
+	(shards, queue) => {
+		const editedEntries = new Map<string, LocalEntry>()
+		for (const { title, edit } of queue) {
+			const emptyEntry = { ...EMPTY_LIBRARY_STATE, titleId: title.id, title }
+			const entry = editedEntries.get(title.id) ?? shards[getShardIndex(title.id)][title.id] ?? emptyEntry
+			editedEntries.set(title.id, mergeLibraryChange(entry, convertEditToChange(edit)))
+		}
+		return upsertEntries(shards, [...editedEntries.values()])
+	}
+)
+
+const selectEntries = createSelector([selectOptimisticShards], shards => shards.flatMap(shard => Object.values(shard)))
+
+export const selectLibraryEntry = (state: RootState, titleId: string): LocalEntry | undefined =>
+	selectOptimisticShards(state)[getShardIndex(titleId)][titleId]
+
+export const selectLibraryFields = (state: RootState, titleId: string): LibraryState =>
+	selectLibraryEntry(state, titleId) ?? EMPTY_LIBRARY_STATE
+
+export const selectTasteTitleCount = createSelector([selectEntries], entries =>
+	sumBy(entries, entry => Number(entry.watched || entry.rating !== null))
+)
+
+/** Returns an ISO timestamp in UTC, which sorts as text, or an empty string when the date is unknown. */
+const getDateKey = (entry: LocalEntry, list: LibraryView['list']): string =>
+	list === 'favourite' || list === 'notInterested'
+		? new Date(entry.editTimes[list] ?? 0).toISOString()
+		: (entry[LIST_DATE_FIELDS[list]] ?? '')
+
+const compareDescending = (first: string, second: string): number => Number(first < second) - Number(first > second)
+
+/** The selector returns the same array until the membership or a sort key of `view` changes. */
+export const createTitleIdsSelector = (
+	{ list, sort, serviceIds }: LibraryView,
+	language: Language
+): ((state: RootState) => string[]) => {
+	const collator = new Intl.Collator(language, { numeric: true })
+	const sortIds = createIncrementalSorter(
+		sort === 'title' ? (first, second) => collator.compare(first, second) : compareDescending
+	)
+	return createSelector([selectEntries], entries => {
+		const keysById = new Map<string, string>()
+		for (const entry of entries) {
+			if (!entry[list]) continue
+			if (serviceIds && !entry.title.services.some(({ serviceId }) => serviceIds.includes(serviceId))) continue
+			keysById.set(entry.titleId, sort === 'title' ? getTitleName(entry.title, language) : getDateKey(entry, list))
+		}
+		return sortIds(keysById)
+	})
+}
