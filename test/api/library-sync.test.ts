@@ -75,6 +75,12 @@ describe('GET /library', () => {
 		expect(await listChanges()).toHaveLength(3)
 	})
 
+	test('lists every entry when the token is ahead of a restored database', async () => {
+		const { client, listChanges } = await createSyncedLibrary()
+		await dataSource.query('UPDATE users SET library_version = 1 WHERE id = $1', [client.user.id])
+		expect(await listChanges()).toHaveLength(3)
+	})
+
 	test.each(['since=abc', 'cursor=abc', 'limit=1001'])('responds 422 to ?%s', async query => {
 		const client = await server.createClient()
 		expect((await client.get(`/library?${query}`)).status).toBe(422)

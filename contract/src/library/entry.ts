@@ -61,6 +61,8 @@ export type LibraryQuery = z.infer<typeof libraryQuerySchema>
 
 export const libraryPageSchema = createPageSchema(libraryEntrySchema).extend({
 	/** Null on every page but the last. */
-	syncToken: z.string().nullable()
+	syncToken: z.string().nullable(),
+	/** False when the listing is the whole library, because `since` was absent or is no longer usable. */
+	isIncremental: z.boolean()
 })
 export type LibraryPage = z.infer<typeof libraryPageSchema>

@@ -1,6 +1,12 @@
 import { Injectable } from '@nestjs/common'
-import { countrySchema, idSchema, type LibraryEntry, type LibraryPage, type LibraryQuery } from '@sahra/contract'
-import { omit } from 'es-toolkit/object'
+import {
+	type Country,
+	countrySchema,
+	idSchema,
+	type LibraryEntry,
+	type LibraryPage,
+	type LibraryQuery
+} from '@sahra/contract'
 import { DataSource } from 'typeorm'
 import { z } from 'zod'
 import { CatalogueStore } from '../catalogue/catalogue.store.ts'
@@ -18,6 +24,16 @@ type Checkpoint = z.infer<typeof checkpointSchema>
 const positionSchema = z.object({ version: z.int().min(0), titleId: idSchema, checkpoint: checkpointSchema })
 type Position = z.infer<typeof positionSchema>
 
+/**
+ * Returns the checkpoint that `syncToken` encodes, or null when the device needs a full listing: its summaries list
+ * another country's services, or its version is ahead of a database that was restored from a backup.
+ */
+const decodeBaseline = (syncToken: string | undefined, current: Checkpoint): Checkpoint | null => {
+	if (!syncToken) return null
+	const baseline = decodeCursor(checkpointSchema, syncToken)
+	return baseline.country === current.country && baseline.version <= current.version ? baseline : null
+}
+
 const createPageQuery = (condition: string): string => `
 	${SELECT_LIBRARY_ROWS} WHERE user_id = $1 AND (version, title_id) > ($2, $3) AND (${condition})
 	ORDER BY entry.version, title_id LIMIT $4`
@@ -25,9 +41,10 @@ const createPageQuery = (condition: string): string => `
 const NON_EMPTY_ROWS_QUERY = createPageQuery(
 	'watched OR rating IS NOT NULL OR liked OR on_watchlist OR favourite OR not_interested'
 )
-const CHANGED_ROWS_QUERY = createPageQuery(
-	'version > $5 OR EXISTS(SELECT FROM title_revisions WHERE title_id = entry.title_id AND transaction_id >= $6)'
-)
+/** A horizon in the future was issued before a restore, so every summary may have changed. */
+const CHANGED_ROWS_QUERY = createPageQuery(`
+	version > $5 OR $6 > (SELECT pg_snapshot_xmax(pg_current_snapshot()))
+	OR EXISTS(SELECT FROM title_revisions WHERE title_id = entry.title_id AND transaction_id >= $6)`)
 
 const DELETE_SUPERSEDED_REVISIONS = `
 	DELETE FROM title_revisions AS revision WHERE EXISTS(
@@ -44,40 +61,42 @@ export class LibrarySyncService {
 		jobs.registerCleanup(() => dataSource.query(DELETE_SUPERSEDED_REVISIONS))
 	}
 
-	async listEntries(user: AuthenticatedUser, query: LibraryQuery): Promise<LibraryPage> {
-		const position = query.cursor ? decodeCursor(positionSchema, query.cursor) : null
-		const checkpoint = await this.createCheckpoint(user, position?.checkpoint)
-		const rows = await this.readRows(user, query, position)
-		const page = createPage(rows, query.limit, ({ version, titleId }): Position => ({ version, titleId, checkpoint }))
+	async listEntries(user: AuthenticatedUser, { cursor, limit, since }: LibraryQuery): Promise<LibraryPage> {
+		const position = cursor ? decodeCursor(positionSchema, cursor) : null
+		const checkpoint = this.createCheckpoint(user, position?.checkpoint)
+		const baseline = decodeBaseline(since, checkpoint)
 
-		const items: LibraryEntry[] = []
-		for (const row of page.items) {
-			const title = await this.catalogue.requireTitle(row.titleId)
-			items.push({ ...omit(row, ['version']), title: mapTitleSummary(title, user.country) })
+		const parameters = [user.id, position?.version ?? 0, position?.titleId ?? 0, limit + 1]
+		const rows: VersionedLibraryRow[] = baseline
+			? await this.dataSource.query(CHANGED_ROWS_QUERY, [...parameters, baseline.version, baseline.horizon])
+			: await this.dataSource.query(NON_EMPTY_ROWS_QUERY, parameters)
+		const { items, nextCursor } = createPage(rows, limit, ({ version, titleId }): Position => ({
+			version,
+			titleId,
+			checkpoint
+		}))
+
+		return {
+			items: await this.mapEntries(items, user.country),
+			nextCursor,
+			syncToken: nextCursor ? null : encodeCursor(checkpoint),
+			isIncremental: baseline !== null
 		}
-		return { items, nextCursor: page.nextCursor, syncToken: page.nextCursor ? null : encodeCursor(checkpoint) }
 	}
 
 	/** Pages may be served by different processes, so the checkpoint keeps the lowest catalogue horizon. */
-	private async createCheckpoint(user: AuthenticatedUser, previous: Checkpoint | undefined): Promise<Checkpoint> {
-		const [{ horizon }] = await this.dataSource.query<[{ horizon: number }]>(
-			'SELECT pg_snapshot_xmin(pg_current_snapshot())::text::float8 AS horizon'
-		)
-		await this.catalogue.applyChanges()
+	private createCheckpoint(user: AuthenticatedUser, previous: Checkpoint | undefined): Checkpoint {
+		const horizon = this.catalogue.getTransactionHorizon()
 		return previous
 			? { ...previous, horizon: Math.min(previous.horizon, horizon) }
 			: { version: Number(user.libraryVersion), horizon, country: user.country }
 	}
 
-	private readRows(
-		user: AuthenticatedUser,
-		{ since, limit }: LibraryQuery,
-		position: Position | null
-	): Promise<VersionedLibraryRow[]> {
-		const parameters = [user.id, position?.version ?? 0, position?.titleId ?? 0, limit + 1]
-		if (!since) return this.dataSource.query(NON_EMPTY_ROWS_QUERY, parameters)
-		const { version, horizon, country } = decodeCursor(checkpointSchema, since)
-		// A summary lists the services of one country, so a change of country changes every entry.
-		return this.dataSource.query(CHANGED_ROWS_QUERY, [...parameters, country === user.country ? version : 0, horizon])
+	private async mapEntries(rows: VersionedLibraryRow[], country: Country): Promise<LibraryEntry[]> {
+		const entries: LibraryEntry[] = []
+		for (const { version, ...row } of rows) {
+			entries.push({ ...row, title: mapTitleSummary(await this.catalogue.requireTitle(row.titleId), country) })
+		}
+		return entries
 	}
 }

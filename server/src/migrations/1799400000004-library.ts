@@ -52,6 +52,7 @@ export class Library1799400000004 implements MigrationInterface {
 			-- Rows are appended instead of updated so that catalogue writers do not block one another.
 			CREATE TABLE title_revisions (title_id bigint NOT NULL, transaction_id xid8 NOT NULL);
 			CREATE INDEX ON title_revisions (title_id, transaction_id);
+			CREATE INDEX ON title_revisions (transaction_id);
 
 			CREATE FUNCTION log_title_revisions() RETURNS trigger LANGUAGE plpgsql AS $$
 			BEGIN

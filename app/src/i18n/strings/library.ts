@@ -44,7 +44,10 @@ export const library = {
 			onWatchlist: { title: 'لا شيء في قائمتك بعد', message: 'احفظ هنا ما تنوي مشاهدته في سهرة قادمة.' },
 			rating: { title: 'لم تقيّم شيئًا بعد', message: 'امنح نجومك لما شاهدت، واكتشف أيّ النقّاد يشبهك.' },
 			liked: { title: 'لا إعجابات بعد', message: 'المس القلب في صفحة أي عمل أحببته لتجده هنا.' },
-			services: { title: 'لا شيء منها على منصّاتك', message: 'اختر المنصّات التي تشترك فيها لنعرض المتاح عليها من قائمتك.' }
+			services: {
+				title: 'لا شيء منها على منصّاتك',
+				message: 'اختر المنصّات التي تشترك فيها لنعرض المتاح عليها من قائمتك.'
+			}
 		},
 		chooseServices: 'اختر منصّاتك',
 		findTitle: 'ابحث عن فيلم أو مسلسل',
@@ -98,11 +101,20 @@ export const library = {
 		},
 		editRefused: 'Your change to {{name}} was not saved. {{reason}}',
 		empty: {
-			watched: { title: 'A library starts with one film', message: 'Log what you have seen, and your picks get closer to your taste.' },
+			watched: {
+				title: 'A library starts with one film',
+				message: 'Log what you have seen, and your picks get closer to your taste.'
+			},
 			onWatchlist: { title: 'Your watchlist is empty', message: 'Save what you want to watch on another evening.' },
-			rating: { title: 'No ratings yet', message: 'Give stars to what you have seen, and find the critics who agree with you.' },
+			rating: {
+				title: 'No ratings yet',
+				message: 'Give stars to what you have seen, and find the critics who agree with you.'
+			},
 			liked: { title: 'Nothing liked yet', message: 'Tap the heart on a title you loved to keep it here.' },
-			services: { title: 'None on your services', message: 'Choose the services you subscribe to, and see what they stream from your watchlist.' }
+			services: {
+				title: 'None on your services',
+				message: 'Choose the services you subscribe to, and see what they stream from your watchlist.'
+			}
 		},
 		chooseServices: 'Choose your services',
 		findTitle: 'Find a film or series',

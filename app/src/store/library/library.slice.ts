@@ -60,6 +60,14 @@ const librarySlice = createSlice({
 	extraReducers: builder => builder.addCase(signedOut, () => initialState)
 })
 
-export const { libraryRestored, editQueued, editSettled, entriesReceived, checkpointStored, syncStarted, syncSucceeded, syncFailed } =
-	librarySlice.actions
+export const {
+	libraryRestored,
+	editQueued,
+	editSettled,
+	entriesReceived,
+	checkpointStored,
+	syncStarted,
+	syncSucceeded,
+	syncFailed
+} = librarySlice.actions
 export const libraryReducer = librarySlice.reducer

@@ -19,7 +19,9 @@ const findInsertionIndex = (items: SortItem[], item: SortItem, compareItems: Com
  * Returns a function that sorts ids by their keys, and equal keys by descending id. It reuses its previous order,
  * because each Intl.Collator comparison is a native call on Hermes, and returns the same array when nothing changed.
  */
-export const createIncrementalSorter = (compareKeys: Comparator<string>): ((keysById: Map<string, string>) => string[]) => {
+export const createIncrementalSorter = (
+	compareKeys: Comparator<string>
+): ((keysById: Map<string, string>) => string[]) => {
 	const compareItems: Comparator<SortItem> = (first, second) =>
 		compareKeys(first[1], second[1]) || Number(second[0]) - Number(first[0])
 	let previous = { keysById: new Map<string, string>(), items: [] as SortItem[], ids: [] as string[] }

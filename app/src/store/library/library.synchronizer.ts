@@ -23,6 +23,12 @@ const PAGE_SIZE = 500
 /** The statuses with which the server refuses the edit itself. Any other failure is retried. */
 const REFUSAL_STATUSES = [400, 403, 404, 413, 422]
 
+interface Listing {
+	entries: LocalEntry[]
+	syncToken: string
+	isIncremental: boolean
+}
+
 const isRefusal = (error: unknown): error is ApiRequestError =>
 	error instanceof ApiRequestError && REFUSAL_STATUSES.includes(error.failure.status)
 
@@ -119,16 +125,15 @@ export class LibrarySynchronizer {
 
 	private async pullChanges(): Promise<void> {
 		const { dispatch, getState } = this.context
-		const since = getState().library.checkpoint?.syncToken
-		const { entries, syncToken } = await this.fetchChanges(since)
+		const { entries, syncToken, isIncremental } = await this.fetchChanges(getState().library.checkpoint?.syncToken)
 
-		// A listing without `since` omits emptied entries, so it replaces the library instead of updating it.
-		if (!since) await this.storage.deleteShards()
+		// A full listing omits emptied entries, so it replaces the library instead of updating it.
+		if (!isIncremental) await this.storage.deleteShards()
 		this.assertRunning()
-		const previousShards = since ? getState().library.shards : EMPTY_SHARDS
+		const previousShards = isIncremental ? getState().library.shards : EMPTY_SHARDS
 		const shards = upsertEntries(previousShards, entries)
 		dispatch(entriesReceived(shards))
-		if (since && shards !== previousShards) this.invalidateQueries()
+		if (isIncremental && shards !== previousShards) this.invalidateQueries()
 
 		const checkpoint = { syncToken, syncedAt: Date.now() }
 		await this.storage.writeShards(shards, uniq(entries.map(entry => getShardIndex(entry.titleId))), checkpoint)
@@ -136,13 +141,13 @@ export class LibrarySynchronizer {
 		dispatch(checkpointStored(checkpoint))
 	}
 
-	private async fetchChanges(since: string | undefined): Promise<{ entries: LocalEntry[]; syncToken: string }> {
+	private async fetchChanges(since: string | undefined): Promise<Listing> {
 		const entries: LocalEntry[] = []
 		let cursor: string | null = null
 		for (;;) {
 			const page: LibraryPage = await this.sendRequest({ url: '/library', params: { since, cursor, limit: PAGE_SIZE } })
 			entries.push(...page.items.map(mapLocalEntry))
-			if (page.syncToken !== null) return { entries, syncToken: page.syncToken }
+			if (page.syncToken !== null) return { entries, syncToken: page.syncToken, isIncremental: page.isIncremental }
 			cursor = page.nextCursor
 		}
 	}

@@ -29,6 +29,7 @@ export const LibraryActions: FC<{ title: TitleSummary }> = ({ title }) => {
 	const toggleField = (field: (typeof TOGGLES)[number]['field']): void => {
 		const edit = { title, fields: { [field]: !entry[field] } }
 		if (edit.fields.notInterested) dispatch(editEntryWithToast(edit, t('notInterested.hidden', { name })))
+		else if (edit.fields.watched === false) dispatch(editEntryWithToast(edit, t('removedFrom.watched', { name })))
 		else dispatch(entryEdited(edit))
 	}
 

@@ -45,7 +45,9 @@ export const LibraryEntryList: FC<Props> = ({ list, titleIds, header, emptyState
 			<VerticalList
 				data={titleIds}
 				keyExtractor={titleId => titleId}
-				renderItem={({ item }) => <LibraryRow titleId={item} list={list} onRemove={removeTitle} onOpenOptions={openOptions} />}
+				renderItem={({ item }) => (
+					<LibraryRow titleId={item} list={list} onRemove={removeTitle} onOpenOptions={openOptions} />
+				)}
 				ListHeaderComponent={header}
 				ListEmptyComponent={<LibraryPlaceholder>{emptyState}</LibraryPlaceholder>}
 				onRefresh={() => dispatch(syncLibrary())}
@@ -53,7 +55,12 @@ export const LibraryEntryList: FC<Props> = ({ list, titleIds, header, emptyState
 			{sheetTitle && (
 				<Sheet title={formatter.getTitleName(sheetTitle)} isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)}>
 					<LibraryActions title={sheetTitle} />
-					<Button label={t(`removeFrom.${list}`)} icon={TrashIcon} variant='secondary' onPress={() => removeTitle(sheetTitle)} />
+					<Button
+						label={t(`removeFrom.${list}`)}
+						icon={TrashIcon}
+						variant='secondary'
+						onPress={() => removeTitle(sheetTitle)}
+					/>
 				</Sheet>
 			)}
 		</>

@@ -13,9 +13,17 @@ export const LibraryShortcuts: FC = () => {
 	return (
 		<View style={styles.container}>
 			<ListGroup>
-				<ListRow icon={SearchIcon} label={t('findTitle')} onPress={() => navigation.navigate('SearchTab', { screen: 'Search', pop: true })} />
+				<ListRow
+					icon={SearchIcon}
+					label={t('findTitle')}
+					onPress={() => navigation.navigate('SearchTab', { screen: 'Search', pop: true })}
+				/>
 				<ListRow icon={StarIcon} label={t('quickRate')} onPress={() => navigation.navigate('QuickRate')} />
-				<ListRow icon={DownloadIcon} label={t('importLetterboxd')} onPress={() => navigation.navigate('LetterboxdImport')} />
+				<ListRow
+					icon={DownloadIcon}
+					label={t('importLetterboxd')}
+					onPress={() => navigation.navigate('LetterboxdImport')}
+				/>
 			</ListGroup>
 		</View>
 	)

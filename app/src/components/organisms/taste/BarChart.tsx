@@ -28,7 +28,12 @@ export const BarChart: FC<{ bars: Bar[] }> = ({ bars }) => {
 			</View>
 			<MirroredSvg width='100%' height={BAR_HEIGHT}>
 				<Rect width='100%' height={BAR_HEIGHT} rx={BAR_HEIGHT / 2} fill={colors.background} />
-				<Rect width={`${(100 * weight) / bars[0].weight}%`} height={BAR_HEIGHT} rx={BAR_HEIGHT / 2} fill={colors.accent} />
+				<Rect
+					width={`${(100 * weight) / bars[0].weight}%`}
+					height={BAR_HEIGHT}
+					rx={BAR_HEIGHT / 2}
+					fill={colors.accent}
+				/>
 			</MirroredSvg>
 		</View>
 	))

@@ -40,6 +40,13 @@ export const DecadeChart: FC<{ decades: Taste['decades'] }> = ({ decades }) => {
 }
 
 const styles = StyleSheet.create(theme => ({
-	chart: { flexGrow: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', alignContent: 'flex-end', gap: theme.space.xs },
+	chart: {
+		flexGrow: 1,
+		flexDirection: 'row',
+		flexWrap: 'wrap',
+		alignItems: 'flex-end',
+		alignContent: 'flex-end',
+		gap: theme.space.xs
+	},
 	column: { flexGrow: 1, alignItems: 'center', gap: theme.space.xs }
 }))

@@ -16,7 +16,11 @@ const BACKGROUND_ROTATIONS = ['5deg', '-5deg']
 export const DeckCard: FC<{ title: TitleSummary; nextTitles: TitleSummary[] }> = ({ title, nextTitles }) => {
 	const formatter = useFormatter()
 	const { height } = useWindowDimensions()
-	const posterWidth = clamp(Math.round((height - RESERVED_HEIGHT) / POSTER_HEIGHT_RATIO), MIN_POSTER_WIDTH, MAX_POSTER_WIDTH)
+	const posterWidth = clamp(
+		Math.round((height - RESERVED_HEIGHT) / POSTER_HEIGHT_RATIO),
+		MIN_POSTER_WIDTH,
+		MAX_POSTER_WIDTH
+	)
 	const name = formatter.getTitleName(title)
 
 	// The screen reader's focus stays on the stars while the title changes.

@@ -44,14 +44,27 @@ export const ToneRadar: FC<{ tones: Taste['tones']; palette: Palette }> = ({ ton
 						<Line key={tone} x1={WIDTH / 2} y1={HEIGHT / 2} x2={getPoint(index, 1).x} y2={getPoint(index, 1).y} />
 					))}
 				</G>
-				<Polygon points={formatPoints(points)} fill={palette.shape} fillOpacity={0.5} stroke={palette.highlight} strokeWidth={2} strokeLinejoin='round' />
+				<Polygon
+					points={formatPoints(points)}
+					fill={palette.shape}
+					fillOpacity={0.5}
+					stroke={palette.highlight}
+					strokeWidth={2}
+					strokeLinejoin='round'
+				/>
 				{points.map(({ x, y }, index) => (
 					<Circle key={TONES[index]} cx={x} cy={y} r={3.5} fill={palette.highlight} />
 				))}
 			</MirroredSvg>
 			{/* The labels are native text, because SVG text does not shape Arabic on every platform. */}
 			{TONES.map((tone, index) => (
-				<Text key={tone} variant='captionStrong' color='onImage' align='center' allowFontScaling={false} style={styles.label(index)}>
+				<Text
+					key={tone}
+					variant='captionStrong'
+					color='onImage'
+					align='center'
+					allowFontScaling={false}
+					style={styles.label(index)}>
 					{formatter.selectText(TONE_LABELS[tone])}
 				</Text>
 			))}

@@ -34,9 +34,18 @@ export const LibraryScreen: FC<ScreenProps<'Library'>> = ({ navigation }) => {
 						{t('titleCount', { count: titleIds.length })}
 					</Text>
 					{list === 'onWatchlist' && (
-						<Chip label={t('onMyServices')} isSelected={isFiltered} onPress={() => setIsServiceFilterSelected(!isFiltered)} />
+						<Chip
+							label={t('onMyServices')}
+							isSelected={isFiltered}
+							onPress={() => setIsServiceFilterSelected(!isFiltered)}
+						/>
 					)}
-					<Chip label={t(`sorts.${sort}`)} aria-label={t(`sortBy.${nextSort}`)} icon={ArrowDownUpIcon} onPress={() => setSort(nextSort)} />
+					<Chip
+						label={t(`sorts.${sort}`)}
+						aria-label={t(`sortBy.${nextSort}`)}
+						icon={ArrowDownUpIcon}
+						onPress={() => setSort(nextSort)}
+					/>
 				</View>
 			)}
 		</>
@@ -59,9 +68,21 @@ export const LibraryScreen: FC<ScreenProps<'Library'>> = ({ navigation }) => {
 	return (
 		<Screen
 			title={t('common:tabs.library')}
-			actions={<Button label={t('taste:title')} icon={ChartPieIcon} variant='text' isCompact onPress={() => navigation.navigate('Taste')} />}>
+			actions={
+				<Button
+					label={t('taste:title')}
+					icon={ChartPieIcon}
+					variant='text'
+					isCompact
+					onPress={() => navigation.navigate('Taste')}
+				/>
+			}>
 			<LibraryRefresher />
-			<TabStrip tabs={LIBRARY_LISTS.map(key => ({ key, label: t(`lists.${key}`) }))} selectedKey={list} onSelect={setList} />
+			<TabStrip
+				tabs={LIBRARY_LISTS.map(key => ({ key, label: t(`lists.${key}`) }))}
+				selectedKey={list}
+				onSelect={setList}
+			/>
 			<LibraryEntryList key={list} list={list} titleIds={titleIds} header={header} emptyState={emptyState} />
 		</Screen>
 	)

@@ -25,7 +25,15 @@ const HiddenTitleRow: FC<{ titleId: string }> = ({ titleId }) => {
 	return (
 		<TitleRow
 			title={title}
-			endAccessory={<Button label={t('restore')} aria-label={t('restoreTitle', { name })} variant='text' isCompact onPress={restoreTitle} />}
+			endAccessory={
+				<Button
+					label={t('restore')}
+					aria-label={t('restoreTitle', { name })}
+					variant='text'
+					isCompact
+					onPress={restoreTitle}
+				/>
+			}
 		/>
 	)
 }

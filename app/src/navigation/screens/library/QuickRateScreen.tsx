@@ -21,20 +21,41 @@ export const QuickRateScreen: FC = () => {
 	const titleCount = useAppSelector(selectTasteTitleCount)
 
 	const tasteButton = (
-		<Button label={t('deck.seeTaste')} icon={ChartPieIcon} isCompact onPress={() => navigation.popTo('Taste')} style={styles.tasteButton} />
+		<Button
+			label={t('deck.seeTaste')}
+			icon={ChartPieIcon}
+			isCompact
+			onPress={() => navigation.popTo('Taste')}
+			style={styles.tasteButton}
+		/>
 	)
 	const controls = (
 		<>
 			<RatingInput rating={deck.rating} starSize={46} onChange={deck.rateTitle} />
 			<View style={styles.buttons}>
-				<Button label={t('common:undo')} icon={UndoIcon} variant='text' disabled={!deck.canUndo} onPress={deck.undoStep} />
-				<Button label={t('deck.skip')} icon={EyeOffIcon} variant='secondary' onPress={deck.skipTitle} style={styles.skipButton} />
+				<Button
+					label={t('common:undo')}
+					icon={UndoIcon}
+					variant='text'
+					disabled={!deck.canUndo}
+					onPress={deck.undoStep}
+				/>
+				<Button
+					label={t('deck.skip')}
+					icon={EyeOffIcon}
+					variant='secondary'
+					onPress={deck.skipTitle}
+					style={styles.skipButton}
+				/>
 			</View>
 		</>
 	)
 
 	return (
-		<Screen title={t('deck.title')} actions={titleCount >= MIN_TASTE_TITLE_COUNT && tasteButton} footer={deck.title && controls}>
+		<Screen
+			title={t('deck.title')}
+			actions={titleCount >= MIN_TASTE_TITLE_COUNT && tasteButton}
+			footer={deck.title && controls}>
 			<QueryContent query={query} skeleton={<CardsSkeleton cardHeight={420} />}>
 				{() => (
 					<ScrollContent isNarrow>
@@ -46,7 +67,10 @@ export const QuickRateScreen: FC = () => {
 								icon={CircleCheckIcon}
 								title={t('deck.emptyTitle')}
 								message={t('deck.emptyMessage')}
-								action={{ label: t('library:findTitle'), onPress: () => navigation.navigate('SearchTab', { screen: 'Search', pop: true }) }}
+								action={{
+									label: t('library:findTitle'),
+									onPress: () => navigation.navigate('SearchTab', { screen: 'Search', pop: true })
+								}}
 							/>
 						)}
 					</ScrollContent>

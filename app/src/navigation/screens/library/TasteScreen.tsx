@@ -28,7 +28,9 @@ export const TasteScreen: FC<ScreenProps<'Taste'>> = ({ navigation }) => {
 	return (
 		<Screen
 			title={t('title')}
-			actions={hasCharts && <IconButton icon={ShareIcon} label={t('share')} onPress={() => shareView(t('shareMessage'))} />}>
+			actions={
+				hasCharts && <IconButton icon={ShareIcon} label={t('share')} onPress={() => shareView(t('shareMessage'))} />
+			}>
 			<QueryContent query={query} skeleton={<CardsSkeleton cardHeight={420} />}>
 				{taste =>
 					hasCharts ? (
@@ -47,7 +49,12 @@ export const TasteScreen: FC<ScreenProps<'Taste'>> = ({ navigation }) => {
 								<TasteProgress titleCount={taste.titleCount} />
 								{quickRateButton}
 							</Card>
-							<Button label={t('library:importLetterboxd')} variant='text' isCompact onPress={() => navigation.navigate('LetterboxdImport')} />
+							<Button
+								label={t('library:importLetterboxd')}
+								variant='text'
+								isCompact
+								onPress={() => navigation.navigate('LetterboxdImport')}
+							/>
 						</ScrollContent>
 					)
 				}
