@@ -30,7 +30,7 @@ const REPLACED_LETTER_PATTERN = new RegExp(`[${Object.keys(LETTER_REPLACEMENTS).
 /** The acute accent used as an apostrophe, and the presentation forms of vowel marks. Both decompose to a space. */
 const SPACING_MARK_PATTERN = /[´\uFC5E-\uFC63\uFE70-\uFE7F]/g
 /** Superscripts and fractions, as in "Alien³" and "8½". */
-const ATTACHED_NUMBER_PATTERN = /\p{No}+/gu
+const ATTACHED_NUMBER_PATTERN = /[¹²³⁰⁴-⁹¼-¾⅐-⅞]+/g
 /** Combining marks, invisible format characters, tatweel and apostrophes. */
 const IGNORED_CHARACTER_PATTERN = /[\p{M}\p{Cf}ـ'‘’`ʻʼʾʿ]/gu
 const SEPARATOR_PATTERN = /[^\p{L}\p{N}]+/gu

@@ -2,8 +2,6 @@ import { analyzeText } from './analyze-text.ts'
 import { listNameTerms } from './index-terms.ts'
 import { ensureCapacity, PostingLists } from './posting-lists.ts'
 
-/** A candidate shares at least this fraction of the query's terms. */
-const MIN_QUERY_OVERLAP = 0.34
 /** A candidate shares at least this fraction of the number of terms that the best candidate shares. */
 const MIN_RELATIVE_OVERLAP = 0.55
 /** Overlaps are counted in bytes. */
@@ -13,6 +11,8 @@ const MAX_LENGTH_DIFFERENCE = 31
 
 export interface NameLookup {
 	terms: number[]
+	/** A candidate shares at least this fraction of `terms`. */
+	minOverlapRatio: number
 	/** The length of the query's joined stems. */
 	length: number
 	maxCandidateCount: number
@@ -44,9 +44,10 @@ export class NameIndex {
 	}
 
 	/** Returns the names that share the most terms with the query and have an accepted title. */
-	findCandidates({ terms, length, maxCandidateCount, acceptsTitle }: NameLookup): NameCandidate[] {
+	findCandidates({ terms, minOverlapRatio, length, maxCandidateCount, acceptsTitle }: NameLookup): NameCandidate[] {
 		const candidates: NameCandidate[] = []
-		for (const nameId of this.sortByOverlap(this.countOverlaps(terms.slice(0, MAX_TERM_COUNT)), length)) {
+		const nameIds = this.countOverlaps(terms.slice(0, MAX_TERM_COUNT), minOverlapRatio)
+		for (const nameId of this.sortByOverlap(nameIds, length)) {
 			const overlap = this.overlaps[nameId]
 			const bestOverlap = candidates.at(0)?.overlap ?? overlap
 			if (candidates.length === maxCandidateCount || overlap < Math.floor(bestOverlap * MIN_RELATIVE_OVERLAP)) break
@@ -68,9 +69,9 @@ export class NameIndex {
 	}
 
 	/** Fills `overlaps` and returns the ids of the names that share enough of `terms`. */
-	private countOverlaps(terms: number[]): number[] {
+	private countOverlaps(terms: number[], minOverlapRatio: number): number[] {
 		const overlaps = this.overlaps.fill(0)
-		const minOverlap = Math.max(1, Math.floor(terms.length * MIN_QUERY_OVERLAP))
+		const minOverlap = Math.max(1, Math.floor(terms.length * minOverlapRatio))
 		const nameIds: number[] = []
 		const countName = (nameId: number): void => {
 			if (++overlaps[nameId] === minOverlap) nameIds.push(nameId)

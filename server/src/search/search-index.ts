@@ -29,8 +29,8 @@ export interface HitRange {
 
 type TitlePredicate = (titleIndex: number) => boolean
 
-const SPELLING = { listTerms: listSpellingQueryTerms, scoreName: scoreSpelling }
-const SOUND = { listTerms: listSoundQueryTerms, scoreName: scoreSound }
+const SPELLING = { listTerms: listSpellingQueryTerms, minOverlapRatio: 0.34, scoreName: scoreSpelling }
+const SOUND = { listTerms: listSoundQueryTerms, minOverlapRatio: 0.27, scoreName: scoreSound }
 /** The weights put a person's exact name below a title's prefix and above a title with a typo. */
 const MATCH_PASSES = [
 	{ ...SPELLING, field: 'title', weight: 1, maxCandidateCount: 80 },
@@ -120,9 +120,9 @@ export class SearchIndex {
 	/** Returns one hit for each matching name of each accepted title. */
 	private matchNames(query: AnalyzedText, acceptsTitle: TitlePredicate): SearchHit[] {
 		const hits: SearchHit[] = []
-		for (const { listTerms, scoreName, field, weight, maxCandidateCount } of MATCH_PASSES) {
+		for (const { listTerms, scoreName, field, weight, ...limits } of MATCH_PASSES) {
 			const { names, listNames } = this.fields[field]
-			const lookup = { terms: listTerms(query), length: query.joinedStems.length, maxCandidateCount, acceptsTitle }
+			const lookup = { ...limits, terms: listTerms(query), length: query.joinedStems.length, acceptsTitle }
 			for (const { name, titleIndexes } of names.findCandidates(lookup)) {
 				const nameScore = weight * scoreName(query, analyzeText(name))
 				if (nameScore <= 0) continue

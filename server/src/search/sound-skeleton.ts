@@ -1,3 +1,4 @@
+import { uniq } from 'es-toolkit/array'
 import type { AnalyzedText } from './analyze-text.ts'
 
 /** Maps each spelling to its consonant class. Spellings that are not listed, such as vowels, are silent. */
@@ -35,7 +36,7 @@ const SPELLING_PATTERN = /[cdgkpst]h|dj|\S/g
 const FINAL_H_PATTERN = /(?:ه|(?<=[aeiou])h)(?= |$)/g
 /** ة is pronounced "t" before the noun that it governs. */
 const CONSTRUCT_ENDING_PATTERN = /ه(?= )/g
-const ARABIC_ARTICLE_PATTERN = /(?<=^| )ال/g
+const ARTICLE_PATTERN = /(?<=^| )(?:ال|[aei]l )/g
 const NUMBER_PATTERN = /\b\d+\b/g
 
 const buildSkeleton = (text: string, reading: Reading): string => {
@@ -48,15 +49,14 @@ const buildSkeleton = (text: string, reading: Reading): string => {
 }
 
 /**
- * Returns the consonant classes of `text` in a formal and a colloquial reading. A name and its transliterations
- * have equal or close skeletons: "عسل أسود" and "3asal eswed" are both "slsd".
+ * Returns the consonant classes of `text` in a formal reading, with and without articles, and in a colloquial one.
+ * A name and its transliterations have equal or close skeletons: "عسل أسود" and "3asal eswed" are both "slsd".
  */
 export const listSoundSkeletons = (text: AnalyzedText): string[] => {
-	const letters = text.folded.replace(NUMBER_PATTERN, '')
-	const formal = buildSkeleton(letters, FORMAL_READING)
-	const colloquial = buildSkeleton(
-		letters.replace(ARABIC_ARTICLE_PATTERN, '').replace(CONSTRUCT_ENDING_PATTERN, 'ت'),
-		COLLOQUIAL_READING
-	)
-	return formal === colloquial ? [formal] : [formal, colloquial]
+	const words = text.folded.replace(NUMBER_PATTERN, '')
+	const stems = words.replace(ARTICLE_PATTERN, '')
+	return uniq([
+		...uniq([words, stems]).map(letters => buildSkeleton(letters, FORMAL_READING)),
+		buildSkeleton(stems.replace(CONSTRUCT_ENDING_PATTERN, 'ت'), COLLOQUIAL_READING)
+	])
 }
