@@ -8,8 +8,7 @@ export class Letterboxd1799400000007 implements MigrationInterface {
 				user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
 				state text NOT NULL CHECK (state IN ('parsing', 'matching', 'done', 'failed')),
 				favourite_uris text[] NOT NULL DEFAULT '{}',
-				film_count integer NOT NULL DEFAULT 0,
-				processed_count integer NOT NULL DEFAULT 0 CHECK (processed_count BETWEEN 0 AND film_count),
+				progress double precision NOT NULL DEFAULT 0 CHECK (progress BETWEEN 0 AND 1),
 				counts jsonb NOT NULL,
 				problem_count integer NOT NULL DEFAULT 0,
 				problems jsonb NOT NULL DEFAULT '[]',
@@ -35,7 +34,7 @@ export class Letterboxd1799400000007 implements MigrationInterface {
 				folded_name text COLLATE "C" NOT NULL,
 				year smallint,
 				namesake_years smallint[] NOT NULL DEFAULT '{}',
-				activity jsonb NOT NULL DEFAULT '{}',
+				change jsonb NOT NULL DEFAULT '{"editTimes": {}}',
 				UNIQUE (user_id, film_key)
 			);
 			CREATE INDEX ON letterboxd_unmatched_items (user_id, id);
