@@ -5,7 +5,7 @@
 		<meta name="viewport" content="width=device-width, initial-scale=1" />
 		<meta name="color-scheme" content="dark light" />
 		<meta name="robots" content="noindex" />
-		<link rel="icon" href="/mark.svg" />
+		<link rel="icon" href="/src/assets/mark.svg" />
 		<title>سهرة</title>
 	</head>
 	<body>

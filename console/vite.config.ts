@@ -17,5 +17,7 @@ export default defineConfig({
 		strictPort: true,
 		proxy: { '^/(console/api/|auth/|me$)': DEV_API_URL }
 	},
-	build: { chunkSizeWarningLimit: BUNDLE_SIZE_WARNING_KB }
+	// The server replaces the nonce in each response. Its Content-Security-Policy allows no data: URLs.
+	html: { cspNonce: 'CSP_NONCE' },
+	build: { assetsInlineLimit: 0, chunkSizeWarningLimit: BUNDLE_SIZE_WARNING_KB }
 })

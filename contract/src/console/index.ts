@@ -1,1 +1,10 @@
-export {}
+export * from './audit.ts'
+export * from './catalogue-forms.ts'
+export * from './dashboard.ts'
+export * from './duplicates.ts'
+export * from './file-import.ts'
+export * from './images.ts'
+export * from './listing-forms.ts'
+export * from './moderation.ts'
+export * from './records.ts'
+export * from './video-link.ts'
