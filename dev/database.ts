@@ -2,11 +2,10 @@ import pg from 'pg'
 import { runWithDatabase } from '../server/src/database/data-source.ts'
 import { databaseSettingsSchema, parseEnvironment } from '../server/src/settings/settings.ts'
 
-const DEFAULT_DATABASE_URL = 'postgres://postgres:postgres@127.0.0.1:5432/sahra_dev'
-
-export const getDevDatabaseUrl = (): string =>
-	parseEnvironment(databaseSettingsSchema, { DATABASE_URL: process.env.DATABASE_URL || DEFAULT_DATABASE_URL })
-		.DATABASE_URL
+export const getDevDatabaseUrl = (): string => {
+	process.loadEnvFile(new URL('../.env.defaults', import.meta.url))
+	return parseEnvironment(databaseSettingsSchema, process.env).DATABASE_URL
+}
 
 export const getDatabaseName = (databaseUrl: string): string =>
 	decodeURIComponent(new URL(databaseUrl).pathname.slice(1))

@@ -1,12 +1,14 @@
 import { parseArgs } from 'node:util'
 import { createServer as createViteServer } from 'vite'
 import { migrateDatabase, runWithDatabase } from '../server/src/database/data-source.ts'
+import { FeedsService } from '../server/src/listings/feeds/feeds.service.ts'
 import { runEntryPoint } from '../server/src/platform/startup-error.ts'
 import { createDatabaseIfMissing, getDevDatabaseUrl } from './database.ts'
 import { createTestLogins, loadDemoCatalogue, TEST_LOGINS } from './demo/load-demo-data.ts'
 import { startDevServer } from './dev-server.ts'
 import { LOOPBACK_HOST, serveInbox, startInbox } from './inbox.ts'
 import { createApiProxy, createPreviewConfig } from './preview-config.ts'
+import { startSampleFeeds } from './sample-feeds.ts'
 
 const PORTS = { api: 3000, preview: 5173, console: 5174, inbox: 8025 }
 
@@ -18,18 +20,22 @@ await runEntryPoint(async () => {
 	await createDatabaseIfMissing(databaseUrl)
 	await migrateDatabase(databaseUrl)
 	await runWithDatabase(databaseUrl, async dataSource => {
-		if (!options.empty) await loadDemoCatalogue(dataSource)
+		if (!options.empty) {
+			await loadDemoCatalogue(dataSource)
+			await startSampleFeeds(dataSource)
+		}
 		await createTestLogins(dataSource)
 	})
 
 	const inbox = await startInbox(({ to, text }) => console.log(`Mail to ${to}: ${text.split('\n')[0]}`))
 	await serveInbox(inbox, PORTS.inbox)
-	await startDevServer({
+	const app = await startDevServer({
 		DATABASE_URL: databaseUrl,
 		SMTP_URL: inbox.smtpUrl,
 		PORT: String(PORTS.api),
 		SMS_GATEWAY_ADDRESS: '{number}@sms.sahra.example'
 	})
+	await app.get(FeedsService).enqueueDueSources()
 
 	const preview = await createViteServer({
 		...createPreviewConfig('development'),
