@@ -26,6 +26,16 @@ export class Recommendations1799400000006 implements MigrationInterface {
 			CREATE INDEX ON journey_runs (user_id, sequence_number);
 			CREATE INDEX journey_runs_played ON journey_runs (user_id, started_at) WHERE picks <> '{}';
 
+			-- Library entries as ranking and training read them. A favourite, a like or a watch implies a rating.
+			CREATE VIEW taste_signals AS
+				SELECT user_id, title_id, not_interested, watched OR rating IS NOT NULL AS is_seen,
+					coalesce(rating, CASE
+						WHEN not_interested THEN NULL WHEN favourite THEN 5 WHEN liked THEN 4.5 WHEN watched THEN 3::real
+					END) AS rating,
+					coalesce(rated_at, greatest(watched_at, liked_at), '-infinity') AS occurred_at
+				FROM library_entries
+				WHERE watched OR rating IS NOT NULL OR liked OR favourite OR not_interested;
+
 			-- At most one row, which each training replaces.
 			CREATE TABLE taste_models (
 				id boolean PRIMARY KEY DEFAULT true CHECK (id),
@@ -33,10 +43,12 @@ export class Recommendations1799400000006 implements MigrationInterface {
 				trained_at timestamptz(3) NOT NULL,
 				data bytea NOT NULL
 			);
+			-- Uncompressed storage lets substring() read one slice without the bytes before it.
+			ALTER TABLE taste_models ALTER data SET STORAGE EXTERNAL;
 		`)
 	}
 
 	async down(queryRunner: QueryRunner): Promise<void> {
-		await queryRunner.query('DROP TABLE taste_models, journey_runs, journey_quotas')
+		await queryRunner.query('DROP TABLE taste_models, journey_runs, journey_quotas; DROP VIEW taste_signals')
 	}
 }

@@ -1,6 +1,5 @@
 import { Injectable } from '@nestjs/common'
-import type { RecommendedTitle, Slate } from '@sahra/contract'
-import { mapValues } from 'es-toolkit/object'
+import type { Reason, RecommendedTitle, Slate } from '@sahra/contract'
 import { CatalogueStore } from '../catalogue/catalogue.store.ts'
 import type { CatalogueTitle } from '../catalogue/catalogue.types.ts'
 import { mapTitle } from '../catalogue/title.mapper.ts'
@@ -8,9 +7,19 @@ import type { AuthenticatedUser } from '../http/api-request.ts'
 import { JourneyQuotaService } from '../journeys/journey-quota.service.ts'
 import type { Ranking } from './ranking/ranking.ts'
 import { Recommender } from './ranking/recommender.ts'
+import { createReasonContext, type ReasonContext } from './reason-context.ts'
 import { selectReasons } from './reasons.ts'
 import { selectSlateRows, selectTopPicks } from './slate-rows.ts'
 import { type ViewerAccount, ViewerLoader } from './viewer.loader.ts'
+
+const mapRow = (
+	titles: CatalogueTitle[],
+	context: ReasonContext,
+	preferredKind?: Reason['kind']
+): RecommendedTitle[] => {
+	const reasons = selectReasons(titles, context, preferredKind)
+	return titles.map((title, position) => ({ ...mapTitle(title, context.viewer.country), reason: reasons[position] }))
+}
 
 @Injectable()
 export class RecommendationsService {
@@ -26,8 +35,15 @@ export class RecommendationsService {
 	async getSlate(user: AuthenticatedUser): Promise<Slate> {
 		const [viewer, journey] = await Promise.all([this.viewers.loadViewer(user), this.quotas.getStatus(user)])
 		const ranking = this.recommender.createRanking(viewer)
-		const rows = mapValues(selectSlateRows(this.recommender, ranking), titles => this.explainTitles(ranking, titles))
-		return { ...rows, followedCriticCount: user.followedCriticIds.length, journey }
+		const rows = selectSlateRows(this.recommender, ranking)
+		const context = createReasonContext(this.recommender, ranking, this.catalogue.criticsById)
+		return {
+			forYou: mapRow(rows.forYou, context),
+			newOnStreaming: mapRow(rows.newOnStreaming, context, 'newOnService'),
+			hiddenGems: mapRow(rows.hiddenGems, context, 'followedCritic'),
+			followedCriticCount: user.followedCriticIds.length,
+			journey
+		}
 	}
 
 	/** Lists the `count` best titles for `user`, as For you would without the other rows. */
@@ -38,9 +54,7 @@ export class RecommendationsService {
 	}
 
 	/** Maps one row of `titles` to cards, each with its reason. */
-	explainTitles({ viewer, seeds }: Ranking, titles: CatalogueTitle[]): RecommendedTitle[] {
-		const seedTitles = seeds.map(seed => this.catalogue.titles[seed.titleIndex])
-		const reasons = selectReasons(titles, { viewer, seedTitles, criticsById: this.catalogue.criticsById })
-		return titles.map((title, position) => ({ ...mapTitle(title, viewer.country), reason: reasons[position] }))
+	explainTitles(ranking: Ranking, titles: CatalogueTitle[]): RecommendedTitle[] {
+		return mapRow(titles, createReasonContext(this.recommender, ranking, this.catalogue.criticsById))
 	}
 }

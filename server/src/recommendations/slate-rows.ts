@@ -2,6 +2,7 @@ import type { CatalogueTitle } from '../catalogue/catalogue.types.ts'
 import { findNewOffer } from './new-offer.ts'
 import { type Ranking, type Selection, selectTopTitles } from './ranking/ranking.ts'
 import type { Recommender } from './ranking/recommender.ts'
+import { createFlagMask } from './ranking/title-columns.ts'
 
 export const ROW_LENGTH = 12
 /** About as many cards as a row shows without scrolling. */
@@ -22,9 +23,16 @@ const listGemIndexes = ({ critics }: Recommender, { followedMeans }: Ranking): I
 	return new Int32Array(gemIndexes)
 }
 
-/** Returns the indexes of the viewer's best titles. Titles that do not stream in their country only fill a shortfall. */
+/**
+ * Returns the indexes of the viewer's best titles. A title that neither streams in their country nor is a neighbour of
+ * one they liked only fills a shortfall.
+ */
 export const selectTopPicks = (ranking: Ranking, count: number): number[] => {
-	const preferred = selectTopTitles(ranking, { count, flags: [ranking.viewer.country] }).map(({ index }) => index)
+	const streamingMask = createFlagMask([ranking.viewer.country])
+	const preferred = selectTopTitles(ranking, {
+		count,
+		isEligible: index => ranking.columns.hasFlags(index, streamingMask) || ranking.collaborative.getScore(index) > 0
+	}).map(({ index }) => index)
 	const others = selectTopTitles(ranking, {
 		count: count - preferred.length,
 		isEligible: index => !preferred.includes(index)

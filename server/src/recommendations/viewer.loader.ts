@@ -1,41 +1,72 @@
 import { Injectable } from '@nestjs/common'
+import { LRUCache } from 'lru-cache'
 import { DataSource } from 'typeorm'
 import { CatalogueStore } from '../catalogue/catalogue.store.ts'
 import type { AuthenticatedUser } from '../http/api-request.ts'
 import { Clock } from '../platform/clock.ts'
 import { getLocalDate } from './local-date.ts'
-import type { Viewer } from './ranking/viewer.ts'
+import { createViewerTaste, type HistoryEntry, type Viewer, type ViewerTaste } from './ranking/viewer.ts'
+
+const MAX_CACHE_BYTES = 16 * 1024 * 1024
+/** Estimates of heap use. */
+const CACHE_ENTRY_BYTES = 600
+const SEED_BYTES = 80
+
+/** One row of index-aligned arrays, newest first, which parses several times faster than a row per entry. */
+const HISTORY_QUERY = `
+	SELECT json_agg(title_id) AS "titleIds", json_agg(rating) AS ratings, json_agg(is_seen) AS "seenFlags",
+		json_agg(not_interested) AS "notInterestedFlags"
+	FROM (SELECT * FROM taste_signals WHERE user_id = $1 ORDER BY occurred_at DESC, title_id DESC) AS history`
+
+interface HistoryColumns {
+	/** Null when the library is empty. */
+	titleIds: number[] | null
+	ratings: (number | null)[]
+	seenFlags: boolean[]
+	notInterestedFlags: boolean[]
+}
 
 export type ViewerAccount = Pick<
 	AuthenticatedUser,
 	'id' | 'country' | 'serviceIds' | 'followedCriticIds' | 'libraryVersion'
 >
 
+const estimateBytes = ({ likedSeeds, dislikedSeeds, excludedIndexes }: ViewerTaste): number =>
+	CACHE_ENTRY_BYTES + SEED_BYTES * (likedSeeds.length + dislikedSeeds.length) + excludedIndexes.byteLength
+
 @Injectable()
 export class ViewerLoader {
+	/** The key includes the library version, which every request reads, so no process serves a stale entry. */
+	private readonly tasteCache = new LRUCache<string, ViewerTaste>({
+		maxSize: MAX_CACHE_BYTES,
+		sizeCalculation: estimateBytes
+	})
+
 	constructor(
 		private readonly dataSource: DataSource,
 		private readonly catalogue: CatalogueStore,
 		private readonly clock: Clock
 	) {}
 
-	async loadViewer({ id, country, serviceIds, followedCriticIds }: ViewerAccount): Promise<Viewer> {
-		const rows = await this.dataSource.query<{ titleId: string; rating: number; isWatched: boolean }[]>(
-			`SELECT title_id AS "titleId", coalesce(rating, 3) AS rating, watched AS "isWatched" FROM library_entries
-			WHERE user_id = $1 AND (watched OR not_interested) ORDER BY watched_at DESC NULLS LAST`,
-			[id]
-		)
-		const entries = rows.flatMap(({ titleId, ...entry }) => {
-			const title = this.catalogue.findTitle(titleId)
-			return title ? { ...entry, titleIndex: title.index } : []
-		})
-		return {
-			history: entries.filter(entry => entry.isWatched),
-			excludedIndexes: new Int32Array(entries.map(entry => entry.titleIndex)),
-			country,
-			serviceIds,
-			followedCriticIds,
-			today: getLocalDate(this.clock.now(), country).epochDay
+	async loadViewer({ id, libraryVersion, country, serviceIds, followedCriticIds }: ViewerAccount): Promise<Viewer> {
+		const cacheKey = `${id}:${libraryVersion}`
+		const taste = this.tasteCache.get(cacheKey) ?? createViewerTaste(await this.loadHistory(id))
+		this.tasteCache.set(cacheKey, taste)
+		return { country, serviceIds, followedCriticIds, today: getLocalDate(this.clock.now(), country).epochDay, ...taste }
+	}
+
+	private async loadHistory(userId: string): Promise<HistoryEntry[]> {
+		const [columns] = await this.dataSource.query<[HistoryColumns]>(HISTORY_QUERY, [userId])
+		const history: HistoryEntry[] = []
+		for (const [position, titleId] of (columns.titleIds ?? []).map(String).entries()) {
+			const title = this.catalogue.findTitle(titleId) ?? (await this.catalogue.requireTitle(titleId))
+			history.push({
+				titleIndex: title.index,
+				rating: columns.ratings[position],
+				isSeen: columns.seenFlags[position],
+				isNotInterested: columns.notInterestedFlags[position]
+			})
 		}
+		return history
 	}
 }

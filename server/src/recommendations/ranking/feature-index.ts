@@ -12,13 +12,15 @@ interface FeatureGroup {
 	listValues: (title: CatalogueTitle) => (string | number)[]
 }
 
+export const LEAD_ACTOR_COUNT = 4
+
 const FEATURE_GROUPS: FeatureGroup[] = [
-	{ weight: 0.3, slotCount: 5, listValues: title => title.genres },
-	{ weight: 0.1, slotCount: 3, listValues: title => title.tone },
-	{ weight: 0.2, slotCount: 1, listValues: ({ year }) => (year ? [Math.floor(year / 10)] : []) },
-	{ weight: 0.05, slotCount: 1, listValues: ({ originalLanguage }) => (originalLanguage ? [originalLanguage] : []) },
-	{ weight: 0.2, slotCount: 2, listValues: title => title.directors },
-	{ weight: 0.15, slotCount: 4, listValues: title => title.cast }
+	{ weight: 0.31, slotCount: 5, listValues: title => title.genres },
+	{ weight: 0.08, slotCount: 3, listValues: title => title.tone },
+	{ weight: 0.11, slotCount: 1, listValues: ({ year }) => (year ? [Math.floor(year / 10)] : []) },
+	{ weight: 0.07, slotCount: 1, listValues: ({ originalLanguage }) => (originalLanguage ? [originalLanguage] : []) },
+	{ weight: 0.17, slotCount: 2, listValues: title => title.directors },
+	{ weight: 0.26, slotCount: LEAD_ACTOR_COUNT, listValues: title => title.cast }
 ]
 const SLOTS_PER_TITLE = sumBy(FEATURE_GROUPS, group => group.slotCount)
 

@@ -1,15 +1,16 @@
+import type { CollaborativeScores } from './collaborative-index.ts'
 import type { FollowedMeans } from './critic-index.ts'
 import type { Affinity } from './feature-index.ts'
 import { createFlagMask, type TitleColumns, type TitleFlag } from './title-columns.ts'
 import { type ScoredIndex, TopList } from './top-list.ts'
-import type { TasteSeed, Viewer } from './viewer.ts'
+import type { Viewer } from './viewer.ts'
 
 /** One viewer's scores for the whole catalogue. */
 export interface Ranking {
 	viewer: Viewer
-	seeds: TasteSeed[]
 	columns: TitleColumns
 	followedMeans: FollowedMeans
+	collaborative: CollaborativeScores
 	/** Each title's score without its affinity part. Removed and excluded titles have -Infinity. */
 	partialScores: Float32Array
 	affinity: Affinity

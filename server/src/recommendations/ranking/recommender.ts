@@ -1,12 +1,13 @@
 import type { Country } from '@sahra/contract'
 import type { CatalogueTitle, TitleChange } from '../../catalogue/catalogue.types.ts'
+import { CollaborativeIndex, type IndexedModel } from './collaborative-index.ts'
 import { CriticIndex } from './critic-index.ts'
 import { FeatureIndex } from './feature-index.ts'
-import { computeRecency, FORMULA_WEIGHTS, type FormulaWeights, MAX_CRITIC_SCORE } from './formula.ts'
+import { computeRecency, FORMULA_WEIGHTS, type FormulaWeights, MAX_CRITIC_SCORE, TASTE_SHARES } from './formula.ts'
 import type { Ranking } from './ranking.ts'
 import { createFlagMask, TitleColumns } from './title-columns.ts'
 import { ensureLength } from './typed-arrays.ts'
-import { selectTasteSeeds, type Viewer } from './viewer.ts'
+import type { Viewer } from './viewer.ts'
 
 export const NEW_ARRIVAL_DAYS = 14
 
@@ -24,6 +25,7 @@ export class Recommender {
 	readonly titles: CatalogueTitle[] = []
 	readonly columns = new TitleColumns()
 	readonly critics = new CriticIndex()
+	readonly collaborative = new CollaborativeIndex()
 
 	private readonly features = new FeatureIndex()
 	private readonly baselinesByCountry = new Map<Country, CountryBaseline>()
@@ -41,6 +43,11 @@ export class Recommender {
 		this.baselinesByCountry.clear()
 	}
 
+	setModel(model: IndexedModel): void {
+		this.collaborative.setModel(model, this.titles.length)
+		this.baselinesByCountry.clear()
+	}
+
 	/** The result is backed by shared buffers and is valid until the next call. Never hold it across an `await`. */
 	createRanking(viewer: Viewer): Ranking {
 		const { columns, weights } = this
@@ -53,11 +60,16 @@ export class Recommender {
 			const criticTerm = followedMeans.getMean(index) / MAX_CRITIC_SCORE
 			partialScores[index] += weights.critics * (criticTerm - columns.fallbackCriticTerms[index])
 		}
+
+		const collaborative = this.collaborative.computeScores(viewer)
+		for (const index of collaborative.titleIndexes)
+			partialScores[index] += weights.taste * TASTE_SHARES.collaborative * collaborative.getScore(index)
+
 		for (const index of viewer.excludedIndexes) partialScores[index] = -Infinity
 
-		const seeds = selectTasteSeeds(viewer.history)
-		const affinity = this.features.computeAffinity(seeds)
-		return { viewer, seeds, columns, followedMeans, partialScores, affinity, affinityWeight: weights.taste }
+		const affinity = this.features.computeAffinity(viewer.likedSeeds)
+		const affinityWeight = weights.taste * TASTE_SHARES.affinity
+		return { viewer, columns, followedMeans, collaborative, partialScores, affinity, affinityWeight }
 	}
 
 	getBaseline({ country, today }: Viewer): CountryBaseline {
@@ -76,7 +88,9 @@ export class Recommender {
 		for (let index = 0; index < scores.length; index++) {
 			if (!columns.hasFlags(index, listedMask)) continue
 			const recency = computeRecency(day - Math.max(columns.activityDays[index], arrivalDays[index]))
-			scores[index] = weights.critics * columns.fallbackCriticTerms[index] + weights.recency * recency
+			const taste = TASTE_SHARES.popularity * this.collaborative.getPopularity(index)
+			scores[index] =
+				weights.taste * taste + weights.critics * columns.fallbackCriticTerms[index] + weights.recency * recency
 			if (day - arrivalDays[index] < NEW_ARRIVAL_DAYS) newArrivalIndexes.push(index)
 		}
 		return { day, scores, newArrivalIndexes: new Int32Array(newArrivalIndexes) }

@@ -2,20 +2,31 @@ import type { Country } from '@sahra/contract'
 
 export interface HistoryEntry {
 	titleIndex: number
-	/** Stars from 0.5 to 5, given by the user or implied by a like or a watch. */
-	rating: number
-	isWatched: boolean
+	/** Stars from 0.5 to 5, given by the user or implied by a favourite, a like or a watch. */
+	rating: number | null
+	/** Watched or rated. */
+	isSeen: boolean
+	isNotInterested: boolean
 }
 
-export interface ViewerLibrary {
+/** A history entry that attracts or repels similar titles. */
+export interface TasteSeed {
+	titleIndex: number
+	/** Greater than 0 and at most 1. */
+	weight: number
+	isSeen: boolean
+}
+
+export interface ViewerTaste {
 	/** Newest first. */
-	history: HistoryEntry[]
-	/** Watched, rated and not-interested titles. */
+	likedSeeds: TasteSeed[]
+	dislikedSeeds: TasteSeed[]
+	/** Seen and not-interested titles. */
 	excludedIndexes: Int32Array
 }
 
 /** Everything about a user that a ranking depends on. */
-export interface Viewer extends ViewerLibrary {
+export interface Viewer extends ViewerTaste {
 	country: Country
 	followedCriticIds: string[]
 	serviceIds: string[]
@@ -23,18 +34,27 @@ export interface Viewer extends ViewerLibrary {
 	today: number
 }
 
-/** A history entry that attracts similar titles. */
-export interface TasteSeed extends HistoryEntry {
-	/** Greater than 0 and at most 1. */
-	weight: number
+const MIN_LIKED_RATING = 3
+const MAX_SEED_COUNT = 50
+/** A seed's weight falls to a quarter once the user has liked this many later titles. */
+const SEED_DECAY_LENGTH = 9
+
+/** 3 stars give 0.43 and 5 stars give 1. */
+const getLikeStrength = (rating: number): number => (rating - 1.5) / 3.5
+/** 2.5 stars give 0.2 and half a star gives 1. */
+const getDislikeStrength = (rating: number): number => (MIN_LIKED_RATING - rating) / 2.5
+
+/** `history` is ordered newest first. Only liked entries age other seeds, so a low rating raises no score. */
+export const createViewerTaste = (history: HistoryEntry[]): ViewerTaste => {
+	const likedSeeds: TasteSeed[] = []
+	const dislikedSeeds: TasteSeed[] = []
+	for (const { titleIndex, rating, isSeen } of history) {
+		if (likedSeeds.length === MAX_SEED_COUNT) break
+		if (rating === null) continue
+		const decay = (1 + likedSeeds.length / SEED_DECAY_LENGTH) ** -2
+		if (rating >= MIN_LIKED_RATING) likedSeeds.push({ titleIndex, isSeen, weight: decay * getLikeStrength(rating) })
+		else dislikedSeeds.push({ titleIndex, isSeen, weight: decay * getDislikeStrength(rating) })
+	}
+	const excludedEntries = history.filter(entry => entry.isSeen || entry.isNotInterested)
+	return { likedSeeds, dislikedSeeds, excludedIndexes: new Int32Array(excludedEntries.map(entry => entry.titleIndex)) }
 }
-
-export const MIN_POSITIVE_RATING = 3
-export const MAX_SEED_COUNT = 100
-
-/** Weights the latest positively rated entries of `history` by rating and position. */
-export const selectTasteSeeds = (history: HistoryEntry[]): TasteSeed[] =>
-	history
-		.filter(entry => entry.rating >= MIN_POSITIVE_RATING)
-		.slice(0, MAX_SEED_COUNT)
-		.map((entry, position) => ({ ...entry, weight: entry.rating / 5 / (1 + position / 10) }))

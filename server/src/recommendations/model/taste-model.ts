@@ -1,0 +1,22 @@
+/** One person's or critic's ratings in stars, oldest first, as index-aligned arrays. */
+export interface RatingSequence {
+	titleIds: number[]
+	ratings: number[]
+	isCritic: boolean
+}
+
+/** A sparse title-to-title matrix in compressed rows, with one row for each title that has a rating. */
+export interface TasteModel {
+	/** The database id of each row's title. */
+	titleIds: Float64Array
+	/** By row, from 0 to 1. */
+	popularities: Float32Array
+	/** By row, the number of users who watched or liked the title and did not rate it low. */
+	fanCounts: Int32Array
+	/** The fan count from which a title may be called popular. */
+	minPopularFanCount: number
+	/** The neighbours of row N are at the positions from `rowOffsets[N]` up to `rowOffsets[N + 1]`, strongest first. */
+	rowOffsets: Int32Array
+	neighbourRows: Int32Array
+	neighbourWeights: Float32Array
+}

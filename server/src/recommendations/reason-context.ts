@@ -1,0 +1,57 @@
+import type { Genre } from '@sahra/contract'
+import type { CatalogueCritic, CatalogueTitle } from '../catalogue/catalogue.types.ts'
+import { LEAD_ACTOR_COUNT } from './ranking/feature-index.ts'
+import type { Ranking } from './ranking/ranking.ts'
+import type { Recommender } from './ranking/recommender.ts'
+import type { Viewer } from './ranking/viewer.ts'
+
+const TOP_GENRE_COUNT = 3
+/** Below this collaborative score, no watched title is a substantial cause of the recommendation. */
+const MIN_SIMILAR_SCORE = 0.25
+
+/** The facts about one viewer that reasons are drawn from. It is valid for as long as its ranking. */
+export interface ReasonContext {
+	viewer: Viewer
+	criticsById: ReadonlyMap<string, CatalogueCritic>
+	/** For each director, their latest title that the viewer saw and did not rate low. */
+	seenTitlesByDirector: Map<string, CatalogueTitle>
+	/** The lead actors of the titles that the viewer saw and did not rate low. */
+	seenActors: Set<string>
+	/** Strongest first. */
+	topGenres: Genre[]
+	/** Returns the seen title that contributes most to the collaborative score of `title`. */
+	findSimilarSeenTitle: (title: CatalogueTitle) => CatalogueTitle | undefined
+	isPopular: (title: CatalogueTitle) => boolean
+}
+
+export const createReasonContext = (
+	recommender: Recommender,
+	{ viewer, collaborative }: Ranking,
+	criticsById: ReasonContext['criticsById']
+): ReasonContext => {
+	const seenTitlesByDirector = new Map<string, CatalogueTitle>()
+	const seenActors = new Set<string>()
+	const weightsByGenre = new Map<Genre, number>()
+	for (const { titleIndex, weight, isSeen } of viewer.likedSeeds.toReversed()) {
+		const title = recommender.titles[titleIndex]
+		for (const genre of title.genres) weightsByGenre.set(genre, (weightsByGenre.get(genre) ?? 0) + weight)
+		if (!isSeen) continue
+		for (const director of title.directors) seenTitlesByDirector.set(director, title)
+		for (const actor of title.cast.slice(0, LEAD_ACTOR_COUNT)) seenActors.add(actor)
+	}
+	const rankedGenres = [...weightsByGenre].sort(([, leftWeight], [, rightWeight]) => rightWeight - leftWeight)
+
+	return {
+		viewer,
+		criticsById,
+		seenTitlesByDirector,
+		seenActors,
+		topGenres: rankedGenres.slice(0, TOP_GENRE_COUNT).map(([genre]) => genre),
+		findSimilarSeenTitle: ({ index }) => {
+			const seed = collaborative.findMainSeed(index)
+			const isCause = seed?.isSeen && collaborative.getScore(index) >= MIN_SIMILAR_SCORE
+			return isCause ? recommender.titles[seed.titleIndex] : undefined
+		},
+		isPopular: ({ index }) => recommender.collaborative.isPopular(index)
+	}
+}
