@@ -10,8 +10,8 @@ import {
 	VerificationException
 } from '@apple/app-store-server-library'
 import { findPlanId } from '@sahra/contract'
-import { ApiError, UNAUTHORIZED } from '../http/api-error.ts'
 import { z } from 'zod'
+import { ApiError, UNAUTHORIZED } from '../http/api-error.ts'
 import { parseInput } from '../http/validation.pipe.ts'
 import type { AppStoreSettings } from '../settings/vendor-settings.ts'
 import { INVALID_PURCHASE } from './billing-errors.ts'

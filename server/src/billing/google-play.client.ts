@@ -6,6 +6,7 @@ import { z } from 'zod'
 import { ApiError, UNAUTHORIZED } from '../http/api-error.ts'
 import { parseInput } from '../http/validation.pipe.ts'
 import type { GooglePlaySettings } from '../settings/vendor-settings.ts'
+import { STORE_UNREACHABLE } from './billing-errors.ts'
 import { STORE_TIMEOUT_MS, type StoreClient, type StoreSubscription } from './store-billing.ts'
 
 /** The pending states are absent, because nothing has been paid in them. */
@@ -74,7 +75,11 @@ export const createGooglePlayClient = (
 
 	const isPushAuthentic = async (authorization = ''): Promise<boolean> => {
 		const idToken = authorization.replace(/^Bearer /, '')
-		// The library's error messages quote the token, so they are discarded. Pub/Sub retries after any error status.
+		// The certificates are cached. Loading them first distinguishes an outage from an invalid token.
+		await authClient.getFederatedSignonCertsAsync().catch(() => {
+			throw new ApiError(STORE_UNREACHABLE)
+		})
+		// The library's error messages quote the token, so they are discarded.
 		const ticket = await authClient.verifyIdToken({ idToken, audience: pushEndpointUrl }).catch(() => null)
 		const claims = ticket?.getPayload()
 		return claims?.email_verified === true && claims.email === settings.GOOGLE_PLAY_PUSH_EMAIL

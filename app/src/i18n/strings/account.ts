@@ -16,7 +16,7 @@ export const account = {
 		changeEmail: 'غيّر البريد',
 		changePhone: 'غيّر الرقم',
 		phoneLabel: 'رقم الهاتف المحمول',
-		phoneInvalid: 'اكتب رقم محمول صحيحًا من إحدى دول سهرة التسع.',
+		phoneInvalid: 'اكتب رقمًا صحيحًا من إحدى دول سهرة التسع.',
 		or: 'أو',
 		useEmail: 'ادخل بالبريد الإلكتروني',
 		usePhone: 'ادخل برقم الهاتف',

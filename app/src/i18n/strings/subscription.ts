@@ -37,7 +37,11 @@ export const subscription = {
 			breakdown: 'تحليل آراء النقّاد في كل عمل'
 		},
 		periods: { monthly: 'شهري', yearly: 'سنوي' },
-		prices: { monthly: '{{price}} شهريًا', yearly: '{{price}} سنويًا' },
+		// The isolates keep a currency symbol on the side where the store put it.
+		prices: {
+			monthly: '\u2068{{price}}\u2069 شهريًا',
+			yearly: '\u2068{{price}}\u2069 سنويًا'
+		},
 		saving: 'وفّر {{percent}}%',
 		stores: { apple: 'App Store', google: 'Google Play' },
 		subscribe: 'اشترك',

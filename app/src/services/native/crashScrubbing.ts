@@ -5,7 +5,7 @@ const REDACTED = '[redacted]'
 
 const SENSITIVE_KEY_PATTERN = /token|authorization|cookie|nonce|e-?mail|phone|query/i
 const QUERY_STRING_PATTERN = /\?[^\s"'?=]+=[^\s"']*/g
-const EMAIL_PATTERN = /[^\s@"<>(),;:/]{1,64}(@|%40)[\w.-]+\.[a-z]{2,}/gi
+const EMAIL_PATTERN = /[^\s@"<>(),;:]{1,64}(@|%40)[\w.-]+\.[a-z]{2,}/gi
 /** A JWT, or a random string such as a session token, a purchase token or a UUID. */
 const TOKEN_PATTERN = /eyJ[\w.-]+|[\w-]{32,}/g
 /** Seven or more Western, Arabic-Indic or Persian digits, with the usual separators. */

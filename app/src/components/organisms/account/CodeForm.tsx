@@ -1,4 +1,4 @@
-import { Button, TextField } from '@components/atoms'
+import { Button, Text, TextField } from '@components/atoms'
 import { zodResolver } from '@hookform/resolvers/zod'
 import { useCountdown } from '@hooks/useCountdown'
 import { normalizeDigits, SIGN_IN_CODE_LENGTH, signInCodeSchema } from '@sahra/contract'
@@ -8,6 +8,7 @@ import { FONTS } from '@theme'
 import { type FC, useTransition } from 'react'
 import { Controller, useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
 import { StyleSheet } from 'react-native-unistyles'
 import { z } from 'zod'
 
@@ -70,17 +71,25 @@ export const CodeForm: FC<Props> = ({ onSubmit, onResend }) => {
 				)}
 			/>
 			<Button label={t('signIn')} isLoading={formState.isSubmitting} onPress={submitForm} />
-			<Button
-				label={remainingSeconds > 0 ? t('resendCodeIn', { seconds: remainingSeconds }) : t('resendCode')}
-				variant='secondary'
-				disabled={remainingSeconds > 0}
-				isLoading={isResending}
-				onPress={() => startResending(() => resendCode().catch(showError))}
-			/>
+			<View style={styles.resend}>
+				{remainingSeconds > 0 ? (
+					<Text color='textMuted' align='center'>
+						{t('resendCodeIn', { seconds: remainingSeconds })}
+					</Text>
+				) : (
+					<Button
+						label={t('resendCode')}
+						variant='secondary'
+						isLoading={isResending}
+						onPress={() => startResending(() => resendCode().catch(showError))}
+					/>
+				)}
+			</View>
 		</>
 	)
 }
 
 const styles = StyleSheet.create({
-	code: { minHeight: 60, fontFamily: FONTS.semiBold, fontSize: 26, letterSpacing: 8, textAlign: 'center' }
+	code: { minHeight: 60, fontFamily: FONTS.semiBold, fontSize: 26, letterSpacing: 8, textAlign: 'center' },
+	resend: { minHeight: 52, justifyContent: 'center' }
 })

@@ -17,7 +17,13 @@ export const PurchaseButton: FC<Props> = ({ planId, price, status: { tier, subsc
 	const dispatch = useAppDispatch()
 	const [isPurchasing, startPurchase] = useTransition()
 	const isOwned = subscription ? subscription.planId === planId : hasTier(tier, PLANS[planId].tier)
-	if (isOwned) return <Button label={t('alreadyOwned')} variant='secondary' disabled onPress={() => undefined} />
+	if (isOwned) {
+		return (
+			<Text variant='label' color='textMuted' align='center'>
+				{t('alreadyOwned')}
+			</Text>
+		)
+	}
 
 	const periodPrice = t(`prices.${PLANS[planId].period}`, { price: price.displayPrice })
 	return (

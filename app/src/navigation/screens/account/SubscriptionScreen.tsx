@@ -35,13 +35,13 @@ export const SubscriptionScreen: FC = () => {
 	const planId = selectedPlanId ?? getDefaultPlanId(status)
 	const price = prices?.[planId]
 	const unavailableMessage = status && getUnavailableMessage(status, store, t)
+	// A suspended subscription may resume, and would then be billed beside a new one.
+	const canPurchase = !unavailableMessage && status?.subscription?.state !== 'suspended'
 
 	return (
 		<Screen
 			title={t('title')}
-			footer={
-				status && price && !unavailableMessage && <PurchaseButton planId={planId} price={price} status={status} />
-			}>
+			footer={status && price && canPurchase && <PurchaseButton planId={planId} price={price} status={status} />}>
 			<QueryContent query={statusQuery} skeleton={<CardsSkeleton cardHeight={110} />}>
 				{loadedStatus => (
 					<ScrollContent isNarrow>
