@@ -25,3 +25,15 @@ export function createNoticeFixtures(server) {
 		}
 	}
 }
+
+/** Sets Chromium's notification permission for the page's origin to 'granted', 'denied' or 'prompt'. */
+export async function setNotificationPermission(page, setting) {
+	const session = await page.context().newCDPSession(page)
+	const { targetInfo } = await session.send('Target.getTargetInfo')
+	await session.send('Browser.setPermission', {
+		permission: { name: 'notifications' },
+		setting,
+		origin: new URL(page.url()).origin,
+		browserContextId: targetInfo.browserContextId
+	})
+}

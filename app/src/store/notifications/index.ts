@@ -1,4 +1,4 @@
-import type { FeatureContext } from '@store'
-
-export const initializeNotifications: (context: FeatureContext) => void = () => undefined
-export const notificationsReducer = (): null => null
+export * from './notifications.actions'
+export * from './notifications.api'
+export * from './notifications.listeners'
+export * from './notifications.slice'

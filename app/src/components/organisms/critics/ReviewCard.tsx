@@ -9,23 +9,26 @@ import type { FC } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { StyleSheet } from 'react-native-unistyles'
+import { ExpertComment } from '../experts/ExpertComment'
+import { ExpertScoreMenu } from '../experts/ExpertScoreMenu'
 
 const ReviewHeader: FC<{ review: Review; isCriticHidden?: boolean }> = ({ review, isCriticHidden }) => {
-	const { t } = useTranslation('critics')
+	const { t } = useTranslation(['critics', 'experts'])
 	const formatter = useFormatter()
 	const openLink = useOpenLink()
 	const publishedAt = formatter.formatRelativeTime(review.publishedAt)
+	const ratingNote = review.expertScore !== null && !review.critic.isVerifiedExpert && t('experts:notCounted')
 
 	return (
 		<View style={styles.header}>
 			{isCriticHidden ? (
 				<Text variant='caption' color='textMuted' style={styles.texts}>
-					{publishedAt}
+					{formatter.joinDetails([publishedAt, ratingNote])}
 				</Text>
 			) : (
 				<CriticByline
 					critic={review.critic}
-					detail={formatter.joinDetails([review.followed && t('following'), publishedAt])}
+					detail={formatter.joinDetails([review.followed && t('following'), publishedAt, ratingNote])}
 				/>
 			)}
 			{review.videoUrl !== null && (
@@ -36,13 +39,15 @@ const ReviewHeader: FC<{ review: Review; isCriticHidden?: boolean }> = ({ review
 					onPress={() => openLink(review.videoUrl)}
 				/>
 			)}
+			{review.expertScore && <ExpertScoreMenu key={review.id} review={review} />}
 			<ScoreBadge score={review.score} isLarge />
 		</View>
 	)
 }
 
-const OneLiner: FC<{ review: Review }> = ({ review }) => {
+const ReviewText: FC<{ review: Review }> = ({ review }) => {
 	const oneLiner = useFormatter().selectText({ ar: review.oneLinerAr, en: review.oneLinerEn })
+	if (review.expertScore) return <ExpertComment {...review.expertScore} />
 	return oneLiner === '' ? null : <Text>{oneLiner}</Text>
 }
 
@@ -50,7 +55,7 @@ const OneLiner: FC<{ review: Review }> = ({ review }) => {
 export const ReviewCard: FC<{ review: Review }> = ({ review }) => (
 	<Card role='article' style={styles.card}>
 		<ReviewHeader review={review} />
-		<OneLiner review={review} />
+		<ReviewText review={review} />
 	</Card>
 )
 
@@ -70,7 +75,7 @@ export const FeedCard: FC<{ item: FeedItem; isCriticHidden?: boolean }> = ({ ite
 					<Text variant='caption' color='textMuted' style={styles.details}>
 						{formatter.formatTitleDetails(item.title)}
 					</Text>
-					<OneLiner review={item} />
+					<ReviewText review={item} />
 				</View>
 			</Touchable>
 		</Card>

@@ -1,4 +1,4 @@
-import type { TitleDetail } from '@sahra/contract'
-import type { FC } from 'react'
-
-export const ExpertSection: FC<{ title: TitleDetail }> = () => null
+export * from './ExpertGate'
+export * from './ExpertScoreForm'
+export * from './ExpertSection'
+export * from './ExpertSettingsForm'

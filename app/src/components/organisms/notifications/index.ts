@@ -1,3 +1,5 @@
-import type { FC } from 'react'
-
-export const NoticesButton: FC = () => null
+export * from './NoticeCard'
+export * from './NoticeHeader'
+export * from './NoticesButton'
+export * from './NotificationPrompt'
+export * from './NotificationToggle'
