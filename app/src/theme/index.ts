@@ -1,6 +1,7 @@
 export * from './artwork/artwork'
 export * from './artwork/motifs'
 export * from './artwork/palettes'
+export { CRESCENT_PATH } from './artwork/shapes'
 export * from './libraryThemes'
 export * from './themes'
 export * from './typography'

@@ -8,17 +8,17 @@ import { Gradient } from './Gradient'
 import { Text } from './Text'
 
 const PALETTES = Object.values(TONE_PALETTES).flat()
-/** Keeps two Arabic initials from joining into a word. */
-const HAIR_SPACE = '\u200A'
+const ARTICLE_PATTERN = /^(ال|al-|el-)(?=.)/i
 
-const getInitials = (name: string): string =>
-	name
-		.replace(/^the\s+/i, '')
-		.split(/\s+/)
-		.slice(0, 2)
-		.map(word => [...word.replace(/^(ال|al-|el-)(?=.)/i, '')][0])
-		.join(HAIR_SPACE)
+/** A Latin name gets two initials. An Arabic name gets one, because two Arabic letters read as a word. */
+const getInitials = (name: string): string => {
+	const words = name.replace(/^the\s+/i, '').split(/\s+/)
+	const initials = words.map(word => [...word.replace(ARTICLE_PATTERN, '')][0])
+	return initials
+		.slice(0, /^[a-z]/i.test(name) ? 2 : 1)
+		.join('')
 		.toUpperCase()
+}
 
 export const Avatar: FC<{ critic: CriticSummary; size?: number }> = ({ critic, size = 40 }) => {
 	const name = useFormatter().getCriticName(critic)
@@ -43,6 +43,6 @@ const styles = StyleSheet.create({
 		borderRadius: size / 2,
 		backgroundColor
 	}),
-	initials: (size: number) => ({ fontSize: size * 0.35, lineHeight: size * 0.6 }),
+	initials: (size: number) => ({ fontSize: size * 0.4, lineHeight: size * 0.7 }),
 	image: { position: 'absolute', width: '100%', height: '100%' }
 })

@@ -1,4 +1,3 @@
-import { IconButton } from '@components/atoms'
 import { CardsSkeleton, QueryContent, Screen } from '@components/molecules'
 import { ExpertSection } from '@components/organisms/experts'
 import { LibraryActions } from '@components/organisms/library'
@@ -8,20 +7,21 @@ import {
 	TitleHeader,
 	TitleOffers,
 	TitleReviews,
-	TitleShowtimes
+	TitleShowtimes,
+	TitleStartButton,
+	TitleTopBar
 } from '@components/organisms/title'
-import { ArrowLeftIcon } from '@icons'
 import type { ScreenProps } from '@navigation'
-import { useIsFocused } from '@react-navigation/native'
 import { useGetTitleQuery } from '@store/catalogue'
-import type { FC } from 'react'
-import { useTranslation } from 'react-i18next'
-import { ScrollView, StatusBar, View } from 'react-native'
+import { type FC, useState } from 'react'
+import { ScrollView, View } from 'react-native'
 import { StyleSheet } from 'react-native-unistyles'
 
-export const TitleScreen: FC<ScreenProps<'Title'>> = ({ navigation, route }) => {
-	const { t } = useTranslation()
-	const isFocused = useIsFocused()
+/** The scroll offset at which the backdrop has left the area behind the back button. */
+const SOLID_BAR_SCROLL_OFFSET = 60
+
+export const TitleScreen: FC<ScreenProps<'Title'>> = ({ route }) => {
+	const [isScrolled, setIsScrolled] = useState(false)
 	const query = useGetTitleQuery(route.params.titleId, { refetchOnMountOrArgChange: true })
 	const title = query.currentData
 
@@ -37,19 +37,16 @@ export const TitleScreen: FC<ScreenProps<'Title'>> = ({ navigation, route }) => 
 
 	return (
 		<View style={styles.screen}>
-			{isFocused && <StatusBar barStyle='light-content' />}
-			<IconButton
-				icon={ArrowLeftIcon}
-				label={t('back')}
-				isDirectional
-				isOnImage
-				onPress={() => navigation.goBack()}
-				style={styles.backButton}
-			/>
-			<ScrollView>
+			<TitleTopBar title={title} isSolid={isScrolled} />
+			<ScrollView
+				scrollEventThrottle={32}
+				onScroll={event => setIsScrolled(event.nativeEvent.contentOffset.y > SOLID_BAR_SCROLL_OFFSET)}>
 				<TitleHeader title={title} />
 				<View style={styles.content}>
-					<LibraryActions title={title} />
+					<View style={styles.actions}>
+						{title.offers.length > 0 && <TitleStartButton offer={title.offers[0]} />}
+						<LibraryActions title={title} />
+					</View>
 					<View style={styles.columns}>
 						<View style={styles.column}>
 							<TitleReviews reviews={title.reviews} />
@@ -64,20 +61,13 @@ export const TitleScreen: FC<ScreenProps<'Title'>> = ({ navigation, route }) => 
 					</View>
 				</View>
 			</ScrollView>
-			<View style={styles.statusBarScrim} />
 		</View>
 	)
 }
 
-const styles = StyleSheet.create((theme, runtime) => ({
+const styles = StyleSheet.create(theme => ({
 	screen: { flex: 1 },
-	backButton: { position: 'absolute', zIndex: 1, top: runtime.insets.top + theme.space.sm, start: theme.space.md },
-	statusBarScrim: {
-		position: 'absolute',
-		width: '100%',
-		height: runtime.insets.top,
-		backgroundColor: theme.colors.scrim
-	},
+	actions: { gap: theme.space.md },
 	content: {
 		width: '100%',
 		maxWidth: theme.maxContentWidth,

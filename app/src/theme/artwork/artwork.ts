@@ -1,11 +1,17 @@
 import { type TitleSummary, TONES } from '@sahra/contract'
-import { type MotifLayer, TONE_MOTIFS } from './motifs'
+import { mapValues } from 'es-toolkit/object'
+import { TONE_MOTIFS } from './motifs'
 import { type Palette, TONE_PALETTES } from './palettes'
+import type { MotifLayer } from './shapes'
 
 export interface Artwork {
 	palette: Palette
 	motif: MotifLayer[]
 }
+
+const TONE_ARTWORKS = mapValues(TONE_PALETTES, (palettes, tone) =>
+	palettes.flatMap(palette => TONE_MOTIFS[tone].map(motif => ({ palette, motif })))
+)
 
 const HASH_MODULUS = 1_000_003
 
@@ -19,8 +25,5 @@ export const selectBySeed = <Option>(options: readonly Option[], seed: string): 
 export const getTitleArtwork = (title: Pick<TitleSummary, 'titleAr' | 'titleEn' | 'tone'>): Artwork => {
 	const seed = title.titleEn || title.titleAr
 	const tone = title.tone.at(0) ?? selectBySeed(TONES, `tone ${seed}`)
-	return {
-		palette: selectBySeed(TONE_PALETTES[tone], `palette ${seed}`),
-		motif: selectBySeed(TONE_MOTIFS[tone], `motif ${seed}`)
-	}
+	return selectBySeed(TONE_ARTWORKS[tone], seed)
 }

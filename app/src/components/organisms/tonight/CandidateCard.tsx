@@ -1,4 +1,4 @@
-import { Poster, Text, Touchable } from '@components/atoms'
+import { Avatar, Poster, Text, Touchable } from '@components/atoms'
 import { ReasonText } from '@components/molecules'
 import { useFormatter } from '@i18n'
 import type { JourneyTitle } from '@sahra/contract'
@@ -23,6 +23,7 @@ export const CandidateCard: FC<Props> = ({ title, width, disabled, onPress }) =>
 		title.runtime !== null && formatter.formatRuntime(title.runtime)
 	])
 	const synopsis = formatter.selectText({ ar: title.synopsisAr, en: title.synopsisEn })
+	const review = title.reviews.find(({ oneLinerAr, oneLinerEn }) => oneLinerAr || oneLinerEn)
 
 	return (
 		<Touchable
@@ -46,6 +47,19 @@ export const CandidateCard: FC<Props> = ({ title, width, disabled, onPress }) =>
 					</Text>
 				)}
 			</View>
+			{review && (
+				<View style={styles.review}>
+					<Text variant='bodySmall' numberOfLines={5}>
+						{formatter.selectText({ ar: review.oneLinerAr, en: review.oneLinerEn })}
+					</Text>
+					<View style={styles.critic}>
+						<Avatar critic={review.critic} size={20} />
+						<Text variant='caption' color='textMuted' numberOfLines={1} style={styles.criticName}>
+							{formatter.getCriticName(review.critic)}
+						</Text>
+					</View>
+				</View>
+			)}
 		</Touchable>
 	)
 }
@@ -58,6 +72,9 @@ const styles = StyleSheet.create(theme => ({
 		borderRadius: theme.radius.control,
 		backgroundColor: theme.colors.surface
 	}),
-	texts: { gap: 2, padding: 10 },
+	texts: { flexGrow: 1, gap: 2, padding: 10 },
+	review: { gap: 6, padding: 10, borderTopWidth: 1, borderTopColor: theme.colors.border },
+	critic: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+	criticName: { flex: 1 },
 	synopsis: { marginTop: theme.space.xs }
 }))

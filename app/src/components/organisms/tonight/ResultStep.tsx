@@ -1,8 +1,9 @@
 import { Button, IconButton } from '@components/atoms'
 import { OfferList, Screen, ScrollContent, Section } from '@components/molecules'
-import { useOpenLink, usePrepareNewJourney } from '@hooks'
+import { TitleStartButton } from '@components/organisms/title'
+import { usePrepareNewJourney } from '@hooks'
 import { useFormatter } from '@i18n'
-import { InfoIcon, PlayIcon, RefreshCwIcon, ShareIcon } from '@icons'
+import { InfoIcon, RefreshCwIcon, ShareIcon } from '@icons'
 import { useAppNavigation } from '@navigation'
 import { type JourneyRun, MATCH_COUNT } from '@sahra/contract'
 import { useServices } from '@services'
@@ -20,7 +21,6 @@ export const ResultStep: FC<{ run: JourneyRun }> = ({ run }) => {
 	const formatter = useFormatter()
 	const dispatch = useAppDispatch()
 	const navigation = useAppNavigation()
-	const openLink = useOpenLink()
 	const prepareNewJourney = usePrepareNewJourney()
 	const { sharing, crashReporter } = useServices()
 	const cardRef = useRef<View>(null)
@@ -41,16 +41,7 @@ export const ResultStep: FC<{ run: JourneyRun }> = ({ run }) => {
 		<Screen
 			title={t('title')}
 			actions={<IconButton icon={ShareIcon} label={t('share')} onPress={shareCard} />}
-			footer={
-				firstOffer && (
-					<Button
-						label={t('start', { service: formatter.getServiceName(firstOffer) })}
-						icon={PlayIcon}
-						variant='tonight'
-						onPress={() => openLink(firstOffer.deepLink, firstOffer.webUrl)}
-					/>
-				)
-			}>
+			footer={firstOffer && <TitleStartButton offer={firstOffer} variant='tonight' />}>
 			<ScrollContent isNarrow>
 				<Entrance fromScale={0.85}>
 					<ResultCard ref={cardRef} title={winner} />
