@@ -9,8 +9,6 @@ import { Image, View } from 'react-native'
 import { StyleSheet } from 'react-native-unistyles'
 
 const LONG_NAME_LENGTH = 24
-/** Shifts the motif away from the side that the poster overlaps. */
-const BACKDROP_VIEW_BOXES = { ltr: '-400 0 860 200', rtl: '-260 0 860 200' }
 
 export const TitleHeader: FC<{ title: TitleDetail }> = ({ title }) => {
 	const { t } = useTranslation('title')
@@ -28,15 +26,15 @@ export const TitleHeader: FC<{ title: TitleDetail }> = ({ title }) => {
 	return (
 		<View>
 			<View aria-hidden style={styles.backdrop}>
-				<ArtworkFill artwork={artwork} viewBox={BACKDROP_VIEW_BOXES[formatter.direction]} />
+				<ArtworkFill artwork={artwork} viewBox='0 20 200 150' />
 				{title.posterUrl !== null && (
 					<Image source={{ uri: title.posterUrl }} blurRadius={18} resizeMode='cover' style={styles.backdropImage} />
 				)}
 				<Gradient
 					topColor={artwork.palette.bottom}
 					bottomColor={artwork.palette.bottom}
-					topOpacity={0.25}
-					bottomOpacity={0.7}
+					topOpacity={0.45}
+					bottomOpacity={0.8}
 				/>
 			</View>
 			<View style={styles.sheet}>

@@ -2,14 +2,12 @@ import { Button, IconButton } from '@components/atoms'
 import { OfferList, Screen, ScrollContent, Section } from '@components/molecules'
 import { TitleStartButton } from '@components/organisms/title'
 import { usePrepareNewJourney } from '@hooks'
+import { useShareView } from '@hooks/useShareView'
 import { useFormatter } from '@i18n'
 import { InfoIcon, RefreshCwIcon, ShareIcon } from '@icons'
 import { useAppNavigation } from '@navigation'
 import { type JourneyRun, MATCH_COUNT } from '@sahra/contract'
-import { useServices } from '@services'
-import { useAppDispatch } from '@store'
-import { toastShown } from '@store/ui'
-import { type FC, useRef } from 'react'
+import type { FC } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { StyleSheet } from 'react-native-unistyles'
@@ -19,32 +17,21 @@ import { ResultCard } from './ResultCard'
 export const ResultStep: FC<{ run: JourneyRun }> = ({ run }) => {
 	const { t } = useTranslation(['tonight', 'title'])
 	const formatter = useFormatter()
-	const dispatch = useAppDispatch()
 	const navigation = useAppNavigation()
 	const prepareNewJourney = usePrepareNewJourney()
-	const { sharing, crashReporter } = useServices()
-	const cardRef = useRef<View>(null)
+	const { viewRef, shareView } = useShareView()
 	const winner = run.titles[run.candidates.indexOf(run.picks[MATCH_COUNT - 1])]
 	const firstOffer = winner.offers.at(0)
-
-	const shareCard = async (): Promise<void> => {
-		if (!cardRef.current) return
-		try {
-			await sharing.shareViewImage(cardRef.current, t('shareMessage', { name: formatter.getTitleName(winner) }))
-		} catch (error) {
-			crashReporter.captureError(error)
-			dispatch(toastShown({ message: t('shareFailed') }))
-		}
-	}
+	const shareMessage = t('shareMessage', { name: formatter.getTitleName(winner) })
 
 	return (
 		<Screen
 			title={t('title')}
-			actions={<IconButton icon={ShareIcon} label={t('share')} onPress={shareCard} />}
+			actions={<IconButton icon={ShareIcon} label={t('share')} onPress={() => shareView(shareMessage)} />}
 			footer={firstOffer && <TitleStartButton offer={firstOffer} variant='tonight' />}>
 			<ScrollContent isNarrow>
 				<Entrance fromScale={0.85}>
-					<ResultCard ref={cardRef} title={winner} />
+					<ResultCard ref={viewRef} title={winner} />
 				</Entrance>
 				<View style={styles.actions}>
 					<Button
