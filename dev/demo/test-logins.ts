@@ -1,7 +1,11 @@
-import type { DataSource, EntityManager } from 'typeorm'
+import { type DataSource, type EntityManager, Like } from 'typeorm'
 import { CriticEntity } from '../../server/src/catalogue/critic.entity.ts'
+import { TitleEntity } from '../../server/src/catalogue/title.entity.ts'
 import { UserEntity } from '../../server/src/users/user.entity.ts'
 import { createDemoActivity, type DemoTaste } from './activity.ts'
+import { createDemoExpertScores } from './expert-scores.ts'
+import { createDemoNotices } from './notices.ts'
+import { runOnce } from './run-once.ts'
 
 interface TestLogin extends Pick<UserEntity, 'displayName' | 'tier'> {
 	email: string
@@ -78,7 +82,7 @@ async function findOrCreateUserId(manager: EntityManager, login: TestLogin): Pro
 	return user.id
 }
 
-/** Creates the missing TEST_LOGINS and leaves existing accounts as they are. */
+/** Creates the missing TEST_LOGINS and, when the demo catalogue is loaded, their sample activity. Idempotent. */
 export async function createTestLogins(dataSource: DataSource): Promise<void> {
 	await dataSource.transaction(async manager => {
 		for (const login of TEST_LOGINS) {
@@ -86,4 +90,9 @@ export async function createTestLogins(dataSource: DataSource): Promise<void> {
 			if (login.taste) await createDemoActivity(manager, userId, login.taste)
 		}
 	})
+
+	const hasDemoTitles = await dataSource.manager.existsBy(TitleEntity, { externalId: Like('demo-%') })
+	if (!hasDemoTitles) return
+	await runOnce(dataSource, 'expert scores', () => dataSource.transaction(createDemoExpertScores))
+	await runOnce(dataSource, 'notices', () => dataSource.transaction(createDemoNotices))
 }

@@ -180,6 +180,10 @@ describe('test logins', () => {
 		expect(await countRows(`${LIBRARY_BY_EMAIL} AND favourite`, [email])).toBe(4)
 	})
 
+	test.each(['expert_scores', 'notices'])('come with sample %s', async table => {
+		expect(await countRows(table)).toBeGreaterThan(0)
+	})
+
 	test('are created without a catalogue', async () => {
 		await createTestLogins(emptyServer.dataSource)
 		expect(await emptyServer.dataSource.query('SELECT email FROM users')).toHaveLength(TEST_LOGINS.length)
@@ -197,7 +201,18 @@ describe('loading', () => {
 	})
 
 	test('changes no row the second time', async () => {
-		const tables = ['titles', 'critics', 'reviews', 'offers', 'showtimes', 'users', 'follows', 'library_entries']
+		const tables = [
+			'titles',
+			'critics',
+			'reviews',
+			'offers',
+			'showtimes',
+			'users',
+			'follows',
+			'library_entries',
+			'expert_scores',
+			'notices'
+		]
 		const readTables = () =>
 			Promise.all(tables.map(table => selectColumn(`SELECT ${table}::text FROM ${table} ORDER BY 1`)))
 		const expectedRows = await readTables()
