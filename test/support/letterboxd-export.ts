@@ -81,3 +81,10 @@ export async function importFiles(client, files) {
 	expect(status, body.message).toBe(200)
 	return waitForImport(client, body.id)
 }
+
+/** Chooses a ZIP of `files` on the import screen. */
+export async function chooseExportFile({ page, t }, files) {
+	const fileChooser = page.waitForEvent('filechooser')
+	await page.getByRole('button', { name: t('letterboxd:chooseFiles') }).click()
+	await (await fileChooser).setFiles({ name: 'export.zip', mimeType: 'application/zip', buffer: createZip(files) })
+}

@@ -1,1 +1,40 @@
-export const search = { ar: {}, en: {} }
+export const search = {
+	ar: {
+		fieldLabel: 'ابحث في سهرة',
+		placeholder: 'فيلم، مسلسل، مخرج أو ممثل',
+		clearText: 'امسح النص',
+		offline: 'يحتاج البحث إلى اتصال بالإنترنت.',
+		types: { movie: 'أفلام', series: 'مسلسلات' },
+		genre: 'التصنيف',
+		allGenres: 'كل التصنيفات',
+		followed: 'نقّاد أتابعهم',
+		recent: 'بحثت مؤخرًا',
+		clearRecent: 'امسح الكل',
+		removeRecent: 'احذف «{{text}}» من السجل',
+		browse: 'تصفّح حسب التصنيف',
+		matchedPerson: { director: 'إخراج {{name}}', actor: 'تمثيل {{name}}' },
+		emptyTitle: 'لا نتائج',
+		emptyMessage: 'جرّب كلمات أقل، أو اكتب الاسم كما تنطقه بحروف عربية أو لاتينية.',
+		emptyFilteredMessage: 'لم نجد عملًا بهذه التصفية. أزلها لتبحث في كل الأعمال.',
+		clearFilters: 'أزل التصفية'
+	},
+	en: {
+		fieldLabel: 'Search Sahra',
+		placeholder: 'Film, series, director or actor',
+		clearText: 'Clear text',
+		offline: 'Search needs an internet connection.',
+		types: { movie: 'Films', series: 'Series' },
+		genre: 'Genre',
+		allGenres: 'All genres',
+		followed: 'Critics I follow',
+		recent: 'Recent searches',
+		clearRecent: 'Clear all',
+		removeRecent: 'Remove “{{text}}” from recent searches',
+		browse: 'Browse by genre',
+		matchedPerson: { director: 'Directed by {{name}}', actor: 'With {{name}}' },
+		emptyTitle: 'No results',
+		emptyMessage: 'Try fewer words, or spell the name as you say it, in Arabic or Latin letters.',
+		emptyFilteredMessage: 'Nothing matches these filters. Clear them to search everything.',
+		clearFilters: 'Clear filters'
+	}
+}

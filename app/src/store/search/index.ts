@@ -1,4 +1,3 @@
-import type { FeatureContext } from '@store'
-
-export const initializeSearch: (context: FeatureContext) => void = () => undefined
-export const searchReducer = (): null => null
+export * from './search.api'
+export * from './search.listeners'
+export * from './search.slice'

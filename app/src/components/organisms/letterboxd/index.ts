@@ -1,0 +1,5 @@
+export * from './ExportSection'
+export * from './ImportInstructions'
+export * from './ImportProgress'
+export * from './ImportSummary'
+export * from './UnmatchedItemRow'

@@ -1,0 +1,5 @@
+export * from './GenreGrid'
+export * from './RecentSearches'
+export * from './SearchField'
+export * from './SearchFilterChips'
+export * from './SearchResults'

@@ -1,0 +1,2 @@
+export * from './letterboxd.actions'
+export * from './letterboxd.api'
