@@ -57,7 +57,9 @@ export const defineOffersImport = (now: Date): ImportDefinition => ({
 			isKey: true,
 			isRequired: true
 		}),
-		defineField('serviceName', parseName, { defaultSql: `COALESCE(${SERVICE_LABEL_SQL}, initcap(staged.service_id))` }),
+		defineField('serviceName', parseName, {
+			defaultSql: `COALESCE(${SERVICE_LABEL_SQL}, initcap(translate(staged.service_id, '-_', '  ')))`
+		}),
 		defineField('deepLink', parseDeepLink, { isClearedWhenEmpty: true }),
 		defineField('webUrl', parseWebUrl, { aliases: ['url'], isClearedWhenEmpty: true }),
 		defineAddedAtField(now)

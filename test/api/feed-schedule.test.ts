@@ -1,0 +1,73 @@
+import { beforeEach, expect, onTestFinished, test } from 'vitest'
+import { JobsService } from '../../server/src/jobs/jobs.service.ts'
+import { FeedsService } from '../../server/src/listings/feeds/feeds.service.ts'
+import { DAY_MS } from '../../server/src/platform/clock.ts'
+import { createFeedHelpers, formatOffersFeed } from '../support/feeds.ts'
+import { startTestServer } from '../support/test-server.ts'
+
+const server = await startTestServer({ environment: { LOG_LEVEL: 'silent' } })
+const feeds = server.app.get(FeedsService)
+const { createSource, createTitles, deleteListings, listOffers } = createFeedHelpers(server)
+await createTitles(1)
+
+async function listJobStates(sourceId) {
+	const jobs = await server.dataSource.query(`SELECT state FROM pgboss.job WHERE data->>'sourceId' = $1`, [sourceId])
+	return jobs.map(job => job.state)
+}
+
+async function createEnabledSource() {
+	const source = await createSource({ isEnabled: true })
+	source.setResponse(formatOffersFeed(['t1']))
+	return source
+}
+
+beforeEach(async () => {
+	server.clock.setTime('2026-03-10T00:05:00Z')
+	await deleteListings()
+})
+
+test('two servers run one refresh once', async () => {
+	const secondInstance = await server.startInstance()
+	onTestFinished(secondInstance.stop)
+	const source = await createEnabledSource()
+	const countPendingChecks = async () =>
+		(await server.dataSource.query(`SELECT FROM pgboss.job WHERE name = 'schedule-feeds' AND state <> 'completed'`))
+			.length
+
+	await Promise.all([server.app, secondInstance.app].map(app => app.get(JobsService).enqueueJob('schedule-feeds')))
+	await expect.poll(countPendingChecks).toBe(0)
+	await expect.poll(() => listJobStates(source.id)).toEqual(['completed'])
+	expect(source.requests).toHaveLength(1)
+	expect(await listOffers()).toHaveLength(1)
+})
+
+test('pg-boss holds the schedule', async () => {
+	const schedules = await server.dataSource.query(`SELECT cron FROM pgboss.schedule WHERE name = 'schedule-feeds'`)
+	expect(schedules).toEqual([{ cron: '5 * * * *' }])
+})
+
+test('a source is refreshed again on the next day', async () => {
+	const source = await createEnabledSource()
+	await feeds.enqueueDueSources()
+	server.clock.advanceTime(DAY_MS)
+	await feeds.enqueueDueSources()
+	await expect.poll(() => listJobStates(source.id)).toEqual(['completed', 'completed'])
+})
+
+test('a disabled source is not refreshed', async () => {
+	const source = await createSource({ isEnabled: false })
+	await feeds.enqueueDueSources()
+	expect(await listJobStates(source.id)).toEqual([])
+})
+
+test('a failed refresh is retried', async () => {
+	const source = await createEnabledSource()
+	source.setResponse(response => response.writeHead(503).end())
+	await feeds.enqueueDueSources()
+	await expect.poll(() => listJobStates(source.id)).toEqual(['retry'])
+
+	source.setResponse(formatOffersFeed(['t1']))
+	await server.dataSource.query(`UPDATE pgboss.job SET start_after = now() WHERE state = 'retry'`)
+	await expect.poll(() => listJobStates(source.id)).toEqual(['completed'])
+	expect(await listOffers()).toHaveLength(1)
+})
