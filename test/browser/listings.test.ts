@@ -32,6 +32,13 @@ await createOffer({ titleId: theeb.id, country: 'SA', serviceId: 'prime', servic
 const openInJordan = async path => browser.openApp({ client: await server.createClient({ country: 'JO' }), path })
 const getButton = (page, name) => page.getByRole('button', { name })
 
+async function changeCountry(page, countryName) {
+	await getButton(page, 'change country').click()
+	await page.getByRole('radio', { name: countryName }).click()
+	await getButton(page, 'Back').click()
+	await getButton(page, `${countryName}, change country`).waitFor()
+}
+
 test('acceptance check 1: Arabic and Jordan give a right-to-left app with only Jordan listings', async () => {
 	const { page, t: translate } = await browser.openApp()
 	const t = key => translate(key, { lng: 'ar' })
@@ -75,8 +82,7 @@ test('the city chips and the tabs filter Cinemas', async () => {
 test('changing the country refreshes Cinemas and clears the city', async () => {
 	const { page } = await openInJordan('/cinemas')
 	await page.getByRole('checkbox', { name: 'Irbid' }).click()
-	await getButton(page, 'change country').click()
-	await page.getByRole('radio', { name: 'Saudi Arabia' }).click()
+	await changeCountry(page, 'Saudi Arabia')
 	await expect(getButton(page, 'Wadjda')).toBeVisible()
 	await expect(page.getByRole('checkbox')).toHaveText(['All cities', 'Riyadh'])
 })
@@ -85,9 +91,7 @@ test("changing the country refreshes an open What's New", async () => {
 	const { page } = await openInJordan('/whats-new')
 	await page.getByRole('checkbox', { name: 'Shahid' }).click()
 	await page.getByRole('tab', { name: 'Cinemas' }).click()
-	await getButton(page, 'change country').click()
-	await page.getByRole('radio', { name: 'Saudi Arabia' }).click()
-	await getButton(page, 'Saudi Arabia, change country').waitFor()
+	await changeCountry(page, 'Saudi Arabia')
 	await page.getByRole('tab', { name: 'Home' }).click()
 	await expect(page.getByRole('checkbox')).toHaveText(['All services', 'Prime Video'])
 	await expect(getButton(page, 'Theeb')).toBeVisible()

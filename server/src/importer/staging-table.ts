@@ -5,6 +5,7 @@ import type { ParsedRow } from './parse-rows.ts'
 
 type ChangeSummary = Pick<ImportReport, 'newCount' | 'changedCount' | 'unchangedCount' | 'newRows' | 'changedRows'>
 
+const MIN_ROW_COUNT_FOR_ANALYZE = 1000
 const IS_NEW_SQL = 'is_valid AND stored_id IS NULL'
 const IS_CHANGED_SQL = `is_valid AND changed_fields <> '{}'`
 
@@ -110,11 +111,18 @@ export class StagingTable {
 			FROM staged WHERE stored.id = stored_id AND ${IS_CHANGED_SQL}`
 		)
 		// A conflict means that an editor created the same row after compareRows.
-		await this.manager.query(
-			`INSERT INTO ${tableName} (${this.columnsSql})
-			SELECT ${fields.map(buildInsertValueSql).join(', ')} FROM staged WHERE ${IS_NEW_SQL} ORDER BY line
-			ON CONFLICT DO NOTHING`
+		const [{ insertedCount }] = await this.manager.query<[{ insertedCount: number }]>(
+			`WITH inserted AS (
+				INSERT INTO ${tableName} (${this.columnsSql})
+				SELECT ${fields.map(buildInsertValueSql).join(', ')} FROM staged WHERE ${IS_NEW_SQL} ORDER BY line
+				ON CONFLICT DO NOTHING RETURNING id
+			) SELECT count(*)::int AS "insertedCount" FROM inserted`
 		)
+		// Servers reload the new rows before autovacuum runs, and stale statistics make that several times slower.
+		if (insertedCount >= MIN_ROW_COUNT_FOR_ANALYZE) {
+			const keyColumns = fields.filter(field => field.isKey).map(quoteColumn)
+			await this.manager.query(`ANALYZE (SKIP_LOCKED) ${tableName} (${keyColumns.join(', ')})`)
+		}
 	}
 
 	private buildUpdateValueSql(field: Field): string {

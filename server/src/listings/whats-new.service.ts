@@ -40,6 +40,9 @@ interface CountryArrivals {
 const isArrival = ({ country, addedAt }: CatalogueOffer, listedCountry: Country, dates: string[]): boolean =>
 	country === listedCountry && addedAt !== null && addedAt >= dates[dates.length - 1] && addedAt <= dates[0]
 
+const getLatestArrivalTime = ({ offers }: CatalogueTitle): number =>
+	Math.max(0, ...offers.map(({ addedAt }) => (addedAt ? Date.parse(addedAt) : 0)))
+
 const createList = (entries: ArrivalEntry[]): ArrivalList => {
 	const wellRatedEntries = entries.filter(({ title }) => (title.appRating ?? 0) >= MIN_SPOTLIGHT_RATING)
 	return { entries, spotlight: maxBy(wellRatedEntries, ({ title }) => title.appRating ?? 0) }
@@ -74,12 +77,15 @@ const indexArrivals = (titles: CatalogueTitle[], country: Country, today: string
 @Injectable()
 export class WhatsNewService {
 	private readonly arrivalsByCountry = new Map<Country, CountryArrivals>()
+	/** Each title's latest `addedAt` in epoch milliseconds, by title index. A rebuild skips the older titles. */
+	private readonly latestArrivalTimes: number[] = []
 
 	constructor(
 		private readonly catalogue: CatalogueStore,
 		private readonly clock: Clock
 	) {
 		catalogue.addListener(changes => {
+			for (const { current } of changes) this.latestArrivalTimes[current.index] = getLatestArrivalTime(current)
 			for (const [country, { dates }] of this.arrivalsByCountry) {
 				const hasArrival = (title?: CatalogueTitle): boolean =>
 					title?.offers.some(offer => isArrival(offer, country, dates)) ?? false
@@ -110,7 +116,9 @@ export class WhatsNewService {
 		const today = getLocalDate(this.clock.now(), country)
 		let arrivals = this.arrivalsByCountry.get(country)
 		if (arrivals?.dates[0] !== today) {
-			arrivals = indexArrivals(this.catalogue.titles, country, today)
+			const cutoffTime = Date.parse(today) - WHATS_NEW_DAY_COUNT * DAY_MS
+			const recentTitles = this.catalogue.titles.filter((_title, index) => this.latestArrivalTimes[index] > cutoffTime)
+			arrivals = indexArrivals(recentTitles, country, today)
 			this.arrivalsByCountry.set(country, arrivals)
 		}
 		return arrivals
