@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto'
+import { PRO_REQUIRED } from '../../server/src/http/api-error.ts'
 import { openSignInScreen, requestEmailCode } from '../support/sign-in.ts'
 
 const SUBSCRIPTION_PATH = '/settings/subscription'
@@ -55,6 +56,16 @@ export default [
 		}
 	},
 	{ name: 'subscription-offline', path: SUBSCRIPTION_PATH, api: 'unreachable' },
+	{
+		name: 'upgrade-sheet',
+		path: '/critics',
+		act: async ({ page, t }) => {
+			const json = { code: PRO_REQUIRED.code, message: PRO_REQUIRED.message[t.lng] }
+			await page.route('**/follows/*', route => route.fulfill({ status: PRO_REQUIRED.status, json }))
+			await page.getByText(t('critics:follow'), { exact: true }).first().click()
+			await page.getByRole('button', { name: t('subscription:seePlans') }).waitFor()
+		}
+	},
 	{ name: 'delete-account', path: DELETION_PATH },
 	{
 		name: 'delete-account-confirm',
