@@ -3,8 +3,9 @@ import { createElement } from 'react'
 import { AppRegistry } from 'react-native'
 import { name as appName } from './app.json'
 import { App } from './src/App'
-import { createNativeServices } from './src/services/native'
+import { createNativeServices, registerBackgroundPush } from './src/services/native'
 
 const services = createNativeServices()
+registerBackgroundPush(services)
 
 AppRegistry.registerComponent(appName, () => () => createElement(App, { services }))

@@ -1,0 +1,3 @@
+<resources>
+    <color name="background">#1E1E1E</color>
+</resources>
