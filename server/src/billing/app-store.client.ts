@@ -59,7 +59,7 @@ const createEnvironmentClients = (settings: AppStoreSettings, fetchImplementatio
 				headers: Record<string, string>
 			): LibraryResponse {
 				const options = { method, body, headers, signal: AbortSignal.timeout(STORE_TIMEOUT_MS) }
-				return fetchImplementation(`${apiUrl}${path}?${query}`, options) as unknown as LibraryResponse
+				return fetchImplementation(`${apiUrl}${path}?${query.toString()}`, options) as unknown as LibraryResponse
 			}
 		}
 		const { APP_STORE_BUNDLE_ID: bundleId, APP_STORE_KEY_ID: keyId, APP_STORE_ISSUER_ID: issuerId } = settings
