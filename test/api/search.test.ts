@@ -10,6 +10,7 @@ const client = await server.createClient({ country: 'SA' })
 const film = await fixtures.createTitle({
 	titleAr: 'باب الحديد',
 	titleEn: 'Cairo Station',
+	aliases: ['The Iron Gate'],
 	genres: ['drama'],
 	directors: ['Youssef Chahine'],
 	castAr: ['هند رستم'],
@@ -34,16 +35,17 @@ test('a result has both names, the rating and the services in the user’s count
 			titleEn: 'Cairo Station',
 			appRating: 9,
 			services: [{ serviceId: 'netflix' }],
-			matchedPerson: null
+			matchedName: null
 		}
 	])
 })
 
 test.for([
-	['chahine', { role: 'director', name: 'Youssef Chahine' }],
-	['هند رستم', { role: 'actor', name: 'هند رستم' }]
-])('a search for %s names the person who matched', async ([q, matchedPerson]) => {
-	expect((await requestSearch({ q })).body.items).toMatchObject([{ id: film.id, matchedPerson }])
+	['iron gate', { kind: 'alias', name: 'The Iron Gate' }],
+	['chahine', { kind: 'director', name: 'Youssef Chahine' }],
+	['هند رستم', { kind: 'actor', name: 'هند رستم' }]
+])('a search for %s reports the name that matched', async ([q, matchedName]) => {
+	expect((await requestSearch({ q })).body.items).toMatchObject([{ id: film.id, matchedName }])
 })
 
 describe('filters', () => {

@@ -41,6 +41,7 @@ test('an unmatched film is fixed by search and appears in the library', async ()
 
 test('the library is exported as CSV', async () => {
 	const { page, t } = await openImportScreen(EXPORT_FILES)
+	await page.getByRole('tab', { name: t('letterboxd:tabs.export') }).click()
 	const download = page.waitForEvent('download')
 	await page.getByRole('button', { name: t('letterboxd:exportLists.watched') }).click()
 	expect(await readFile(await (await download).path(), 'utf8')).toContain('The Land,1970,,,4.5,2023-12-31')

@@ -14,6 +14,11 @@ const createImportedPath =
 export default [
 	{ name: 'letterboxd-start', path: PATH },
 	{
+		name: 'letterboxd-export',
+		path: PATH,
+		act: ({ page, t }) => page.getByRole('tab', { name: t('letterboxd:tabs.export') }).click()
+	},
+	{
 		name: 'letterboxd-refused',
 		path: PATH,
 		act: async device => {

@@ -18,8 +18,8 @@ export type SearchFilters = Pick<SearchQuery, 'genre' | 'type' | 'followed'>
 export const hasSearchFilter = ({ genre, type, followed }: SearchFilters): boolean => Boolean(genre ?? type ?? followed)
 
 export const searchResultSchema = titleSchema.extend({
-	/** The director or actor whose name matched the text. Null when a name of the title matched. */
-	matchedPerson: z.object({ role: z.enum(['director', 'actor']), name: z.string() }).nullable()
+	/** The name that matched the text. Null when that is `titleAr` or `titleEn`. */
+	matchedName: z.object({ kind: z.enum(['alias', 'director', 'actor']), name: z.string() }).nullable()
 })
 export type SearchResult = z.infer<typeof searchResultSchema>
 

@@ -17,8 +17,8 @@ export interface HitPosition {
 
 export interface SearchHit extends HitPosition {
 	title: CatalogueTitle
-	/** The director or actor who matched, or null. */
-	personName: string | null
+	/** The name that matched, or null when there is no text. */
+	name: string | null
 }
 
 export interface HitRange {
@@ -100,7 +100,7 @@ export class SearchIndex {
 			const score = this.prominences[titleIndex]
 			if (score < minScore || score > maxScore || !acceptsTitle(titleIndex)) continue
 			const title = this.titles[titleIndex]
-			hits.push({ score, titleId: title.id, title, personName: null })
+			hits.push({ score, titleId: title.id, title, name: null })
 			// Trimming the buffer raises `minScore`, after which most titles are skipped by the first comparison.
 			if (hits.length < 2 * range.limit) continue
 			hits = selectHits(hits, range)
@@ -130,7 +130,7 @@ export class SearchIndex {
 					const title = this.titles[titleIndex]
 					if (!listNames(title).includes(name)) continue
 					const score = nameScore + (PROMINENCE_BONUS * this.prominences[titleIndex]) / MAX_PROMINENCE
-					hits.push({ score, titleId: title.id, title, personName: field === 'person' ? name : null })
+					hits.push({ score, titleId: title.id, title, name })
 				}
 			}
 		}

@@ -9,10 +9,11 @@ import { type SearchHit, SearchIndex } from './search-index.ts'
 
 const positionSchema = z.object({ score: z.number(), titleId: idSchema })
 
-const mapMatchedPerson = ({ title, personName }: SearchHit): SearchResult['matchedPerson'] => {
-	if (personName === null) return null
-	const isDirector = title.directors.includes(personName) || title.directorsAr.includes(personName)
-	return { role: isDirector ? 'director' : 'actor', name: personName }
+const mapMatchedName = ({ title, name }: SearchHit): SearchResult['matchedName'] => {
+	if (name === null || name === title.titleAr || name === title.titleEn) return null
+	if (title.aliases.includes(name)) return { kind: 'alias', name }
+	const isDirector = title.directors.includes(name) || title.directorsAr.includes(name)
+	return { kind: isDirector ? 'director' : 'actor', name }
 }
 
 @Injectable()
@@ -27,7 +28,7 @@ export class SearchService {
 	searchTitles(user: AuthenticatedUser, query: SearchQuery): Page<SearchResult> {
 		const page = createPage(this.findHits(user, query), query.limit, ({ score, titleId }) => ({ score, titleId }))
 		return {
-			items: page.items.map(hit => ({ ...mapTitle(hit.title, user.country), matchedPerson: mapMatchedPerson(hit) })),
+			items: page.items.map(hit => ({ ...mapTitle(hit.title, user.country), matchedName: mapMatchedName(hit) })),
 			nextCursor: page.nextCursor
 		}
 	}

@@ -1,6 +1,7 @@
 export const letterboxd = {
 	ar: {
 		title: 'ليتربوكسد',
+		tabs: { import: 'استيراد', export: 'تصدير' },
 		introTitle: 'انقل أفلامك إلى سهرة',
 		introMessage: 'ما شاهدته وتقييماتك وقائمتك ومفضّلاتك، كلها بتواريخها.',
 		steps: [
@@ -43,13 +44,15 @@ export const letterboxd = {
 		confirmMessage: 'سننقل ما سجّلته عن «{{source}}» إلى «{{target}}».',
 		confirmMatch: 'نعم، أضفه إلى مكتبتي',
 		matched: 'أضفنا «{{name}}» إلى مكتبتك.',
-		exportTitle: 'صدّر إلى ليتربوكسد',
+		exportMessage: 'أفلامك ملكك. احفظها في ملف يقرؤه ليتربوكسد وبرامج الجداول.',
 		exportLists: { watched: 'ما شاهدته وتقييماتك', watchlist: 'قائمة المشاهدة' },
-		exportFormat: 'ملف بأفلامك يقرؤه ليتربوكسد',
+		exportNote:
+			'ارفع ملف قائمة المشاهدة من صفحة قائمتك في ليتربوكسد، كي لا تُسجَّل أفلامها كأنك شاهدتها. لا يشمل التصدير المسلسلات.',
 		exportFailed: 'تعذّرت مشاركة الملف. حاول مرة أخرى.'
 	},
 	en: {
 		title: 'Letterboxd',
+		tabs: { import: 'Import', export: 'Export' },
 		introTitle: 'Bring your films to Sahra',
 		introMessage: 'Your watched films, ratings, watchlist and favourites, with their dates.',
 		steps: [
@@ -92,9 +95,10 @@ export const letterboxd = {
 		confirmMessage: 'What you logged for “{{source}}” will be added to “{{target}}”.',
 		confirmMatch: 'Yes, add it to my library',
 		matched: '“{{name}}” is in your library.',
-		exportTitle: 'Export to Letterboxd',
+		exportMessage: 'Your films are yours. Save them as a CSV file that Letterboxd and spreadsheets can read.',
 		exportLists: { watched: 'Watched films and ratings', watchlist: 'Watchlist' },
-		exportFormat: 'A CSV of films for Letterboxd’s importer',
+		exportNote:
+			'Import the watchlist file from your watchlist page on Letterboxd, so that its films are not marked as watched. Series are not included.',
 		exportFailed: 'We could not share the file. Try again.'
 	}
 }

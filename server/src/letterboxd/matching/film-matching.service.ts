@@ -1,6 +1,14 @@
 import { Injectable } from '@nestjs/common'
 import { InjectRepository } from '@nestjs/typeorm'
-import { idSchema, type Page, type PageQuery, type UnmatchedItem } from '@sahra/contract'
+import {
+	EMPTY_LIBRARY_STATE,
+	idSchema,
+	type LibraryChange,
+	mergeLibraryChange,
+	type Page,
+	type PageQuery,
+	type UnmatchedItem
+} from '@sahra/contract'
 import { Any, MoreThan, Repository } from 'typeorm'
 import { CatalogueStore } from '../../catalogue/catalogue.store.ts'
 import { ApiError, NOT_FOUND } from '../../http/api-error.ts'
@@ -10,16 +18,17 @@ import { ManualMatchEntity, UnmatchedItemEntity } from '../letterboxd.entities.t
 import type { ExportFilm } from '../letterboxd.types.ts'
 import { TitleMatcher } from './title-matcher.ts'
 
-/** A film can arrive in several uploads, one file at a time, so a stored change keeps the fields that the new one lacks. */
 const UPSERT_ITEMS_QUERY = `
-	INSERT INTO letterboxd_unmatched_items AS stored (user_id, film_key, name, folded_name, year, namesake_years, change)
+	INSERT INTO letterboxd_unmatched_items (user_id, film_key, name, folded_name, year, namesake_years, change)
 	SELECT $1, * FROM json_to_recordset($2)
 		AS film("filmKey" text, name text, "foldedName" text, year smallint, "namesakeYears" smallint[], change jsonb)
 	ON CONFLICT (user_id, film_key) DO UPDATE SET
 		name = excluded.name, folded_name = excluded.folded_name, year = excluded.year,
-		namesake_years = excluded.namesake_years,
-		change = jsonb_set(stored.change || excluded.change, '{editTimes}',
-			(stored.change -> 'editTimes') || (excluded.change -> 'editTimes'))`
+		namesake_years = excluded.namesake_years, change = excluded.change`
+
+/** A film can arrive in several uploads, one file at a time, before it matches. */
+const mergeStoredChange = (film: ExportFilm, storedChange: LibraryChange | undefined): LibraryChange =>
+	storedChange ? mergeLibraryChange({ ...EMPTY_LIBRARY_STATE, ...storedChange }, film.change) : film.change
 
 /** Sorts a user's films into library entries and unmatched items, and resolves the latter by the user's choice. */
 @Injectable()
@@ -34,18 +43,25 @@ export class FilmMatchingService {
 
 	/** Writes the `films` that match to the library and returns them. Stores the others. Repeating it changes nothing. */
 	async importFilms(userId: string, films: ExportFilm[]): Promise<ExportFilm[]> {
-		const manualMatches = await this.manualMatches.findBy({ userId, filmKey: Any(films.map(film => film.filmKey)) })
+		const condition = { userId, filmKey: Any(films.map(film => film.filmKey)) }
+		const [manualMatches, storedItems] = await Promise.all([
+			this.manualMatches.findBy(condition),
+			this.items.findBy(condition)
+		])
 		const chosenTitleIds = new Map(manualMatches.map(match => [match.filmKey, match.titleId]))
+		const storedChanges = new Map(storedItems.map(item => [item.filmKey, item.change]))
+
 		const changes: TitleLibraryChange[] = []
 		const matchedFilms: ExportFilm[] = []
 		const unmatchedFilms: ExportFilm[] = []
 		for (const film of films) {
 			const titleId = chosenTitleIds.get(film.filmKey) ?? this.matcher.findTitle(film)?.id
+			const change = mergeStoredChange(film, storedChanges.get(film.filmKey))
 			if (titleId) {
-				changes.push({ ...film.change, titleId })
+				changes.push({ ...change, titleId })
 				matchedFilms.push(film)
 			} else {
-				unmatchedFilms.push(film)
+				unmatchedFilms.push({ ...film, change })
 			}
 		}
 		await this.library.applyChanges(userId, changes, 'letterboxd')

@@ -7,6 +7,7 @@ import type { ExportFile, FilmFileKind } from '../letterboxd.types.ts'
 import { classifyPath, hasListSignature } from './classify-file.ts'
 import {
 	MAX_ARCHIVE_ENTRY_COUNT,
+	MAX_FILE_ROW_COUNT,
 	MAX_ROW_COUNT,
 	MAX_UNPACKED_MEGABYTES,
 	NO_EXPORT_FILES,
@@ -89,8 +90,9 @@ const readFavouriteUris = async ({ path, content }: ExportFile): Promise<string[
 const assertRowCount = (files: ExportFile[]): void => {
 	let rowCount = 0
 	for (const { content } of files) {
+		const maxRowCount = Math.min(MAX_ROW_COUNT, rowCount + MAX_FILE_ROW_COUNT)
 		for (let offset = content.indexOf('\n'); offset !== -1; offset = content.indexOf('\n', offset + 1)) {
-			if (++rowCount > MAX_ROW_COUNT) throw new ApiError(TOO_MANY_ROWS)
+			if (++rowCount > maxRowCount) throw new ApiError(TOO_MANY_ROWS)
 		}
 	}
 }

@@ -2,7 +2,8 @@ import { MAX_LETTERBOXD_UPLOAD_MEGABYTES } from '@sahra/contract'
 import type { ErrorDefinition } from '../../http/api-error.ts'
 
 export const MAX_UNPACKED_MEGABYTES = 48
-export const MAX_ROW_COUNT = 500_000
+export const MAX_ROW_COUNT = 400_000
+export const MAX_FILE_ROW_COUNT = 150_000
 export const MAX_ARCHIVE_ENTRY_COUNT = 10_000
 
 export const UPLOAD_TOO_LARGE: ErrorDefinition = {
@@ -27,8 +28,8 @@ export const TOO_MANY_ROWS: ErrorDefinition = {
 	status: 413,
 	code: 'too_many_rows',
 	message: {
-		ar: `في الملفات أكثر من ${MAX_ROW_COUNT} صف. استوردها على دفعات.`,
-		en: `The files have more than ${MAX_ROW_COUNT} rows. Import them in parts.`
+		ar: `الحدّ ${MAX_FILE_ROW_COUNT} صف للملف و${MAX_ROW_COUNT} صف للملفات كلها. استوردها على دفعات.`,
+		en: `The limit is ${MAX_FILE_ROW_COUNT} rows per file and ${MAX_ROW_COUNT} in all. Import the files in parts.`
 	}
 }
 

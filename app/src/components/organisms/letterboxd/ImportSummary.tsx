@@ -10,6 +10,8 @@ import { View } from 'react-native'
 import { StyleSheet } from 'react-native-unistyles'
 
 const COUNT_NAMES = importCountsSchema.keyof().options
+/** Above this text size, the counts are laid out in two columns instead of three. */
+const LARGE_FONT_SCALE = 1.2
 
 const CountGrid: FC<{ counts: ImportCounts }> = ({ counts }) => {
 	const { t } = useTranslation('letterboxd')
@@ -94,13 +96,13 @@ export const ImportSummary: FC<{ job: ImportJob }> = ({ job }) => {
 	)
 }
 
-const styles = StyleSheet.create(theme => ({
+const styles = StyleSheet.create((theme, runtime) => ({
 	header: { flexDirection: 'row', alignItems: 'center', gap: theme.space.md },
 	headerTexts: { flex: 1 },
 	grid: { flexDirection: 'row', flexWrap: 'wrap', gap: theme.space.sm },
 	count: {
 		flexGrow: 1,
-		minWidth: '30%',
+		flexBasis: runtime.fontScale > LARGE_FONT_SCALE ? '45%' : '30%',
 		paddingHorizontal: theme.space.xs,
 		paddingVertical: theme.space.sm,
 		borderRadius: theme.radius.control,

@@ -1,4 +1,4 @@
-export * from './ExportSection'
+export * from './ExportOptions'
 export * from './ImportInstructions'
 export * from './ImportProgress'
 export * from './ImportSummary'

@@ -14,12 +14,12 @@ const DEBOUNCE_DELAY_MS = 150
 const SearchResultRow: FC<{ result: SearchResult; onPress: () => void }> = ({ result, onPress }) => {
 	const { t } = useTranslation('search')
 	const formatter = useFormatter()
-	const { matchedPerson, services } = result
-	if (!matchedPerson) return <TitleRow title={result} onPress={onPress} />
+	const { matchedName, services } = result
+	if (!matchedName) return <TitleRow title={result} onPress={onPress} />
 	return (
 		<TitleRow title={result} onPress={onPress}>
 			<Text variant='captionStrong' numberOfLines={1}>
-				{t(`matchedPerson.${matchedPerson.role}`, { name: matchedPerson.name })}
+				{t(`matchedName.${matchedName.kind}`, { name: matchedName.name })}
 			</Text>
 			{services.length > 0 && (
 				<Text variant='captionStrong' color='link' numberOfLines={1}>

@@ -1,5 +1,5 @@
-import { Icon, Spinner } from '@components/atoms'
-import { ListGroup, ListRow, Section } from '@components/molecules'
+import { Icon, Spinner, Text } from '@components/atoms'
+import { ListGroup, ListRow, ScrollContent } from '@components/molecules'
 import { BookmarkIcon, DownloadIcon, EyeIcon } from '@icons'
 import { LETTERBOXD_EXPORT_LISTS, type LetterboxdExportList } from '@sahra/contract'
 import { useServices } from '@services'
@@ -32,7 +32,6 @@ const ExportRow: FC<{ list: LetterboxdExportList }> = ({ list }) => {
 		<ListRow
 			icon={LIST_ICONS[list]}
 			label={t(`exportLists.${list}`)}
-			description={t('exportFormat')}
 			disabled={isLoading}
 			endAccessory={isLoading ? <Spinner /> : <Icon source={DownloadIcon} size={20} color='link' />}
 			onPress={shareList}
@@ -40,15 +39,19 @@ const ExportRow: FC<{ list: LetterboxdExportList }> = ({ list }) => {
 	)
 }
 
-export const ExportSection: FC = () => {
+export const ExportOptions: FC = () => {
 	const { t } = useTranslation('letterboxd')
 	return (
-		<Section title={t('exportTitle')}>
+		<ScrollContent>
+			<Text color='textMuted'>{t('exportMessage')}</Text>
 			<ListGroup>
 				{LETTERBOXD_EXPORT_LISTS.map(list => (
 					<ExportRow key={list} list={list} />
 				))}
 			</ListGroup>
-		</Section>
+			<Text variant='bodySmall' color='textMuted'>
+				{t('exportNote')}
+			</Text>
+		</ScrollContent>
 	)
 }
