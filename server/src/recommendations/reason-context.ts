@@ -13,7 +13,7 @@ const MIN_SIMILAR_SCORE = 0.25
 export interface ReasonContext {
 	viewer: Viewer
 	criticsById: ReadonlyMap<string, CatalogueCritic>
-	/** For each director, their latest title that the viewer saw and did not rate low. */
+	/** For each director, the title of theirs that the viewer saw and liked most. */
 	seenTitlesByDirector: Map<string, CatalogueTitle>
 	/** The lead actors of the titles that the viewer saw and did not rate low. */
 	seenActors: Set<string>
@@ -30,12 +30,14 @@ export const createReasonContext = (
 	criticsById: ReasonContext['criticsById']
 ): ReasonContext => {
 	const seenTitlesByDirector = new Map<string, CatalogueTitle>()
+	const seenIndexes = new Set<number>()
 	const seenActors = new Set<string>()
 	const weightsByGenre = new Map<Genre, number>()
-	for (const { titleIndex, weight, isSeen } of viewer.likedSeeds.toReversed()) {
+	for (const { titleIndex, weight, isSeen } of [...viewer.lovedSeeds, ...viewer.recentSeeds].toReversed()) {
 		const title = recommender.titles[titleIndex]
 		for (const genre of title.genres) weightsByGenre.set(genre, (weightsByGenre.get(genre) ?? 0) + weight)
 		if (!isSeen) continue
+		seenIndexes.add(titleIndex)
 		for (const director of title.directors) seenTitlesByDirector.set(director, title)
 		for (const actor of title.cast.slice(0, LEAD_ACTOR_COUNT)) seenActors.add(actor)
 	}
@@ -48,9 +50,9 @@ export const createReasonContext = (
 		seenActors,
 		topGenres: rankedGenres.slice(0, TOP_GENRE_COUNT).map(([genre]) => genre),
 		findSimilarSeenTitle: ({ index }) => {
-			const seed = collaborative.findMainSeed(index)
-			const isCause = seed?.isSeen && collaborative.getScore(index) >= MIN_SIMILAR_SCORE
-			return isCause ? recommender.titles[seed.titleIndex] : undefined
+			const seedIndex = collaborative.mainSeedIndexes[index]
+			const isCause = collaborative.scores[index] >= MIN_SIMILAR_SCORE && seenIndexes.has(seedIndex)
+			return isCause ? recommender.titles[seedIndex] : undefined
 		},
 		isPopular: ({ index }) => recommender.collaborative.isPopular(index)
 	}

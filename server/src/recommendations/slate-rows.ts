@@ -31,7 +31,7 @@ export const selectTopPicks = (ranking: Ranking, count: number): number[] => {
 	const streamingMask = createFlagMask([ranking.viewer.country])
 	const preferred = selectTopTitles(ranking, {
 		count,
-		isEligible: index => ranking.columns.hasFlags(index, streamingMask) || ranking.collaborative.getScore(index) > 0
+		isEligible: index => ranking.columns.hasFlags(index, streamingMask) || ranking.collaborative.scores[index] > 0
 	}).map(({ index }) => index)
 	const others = selectTopTitles(ranking, {
 		count: count - preferred.length,

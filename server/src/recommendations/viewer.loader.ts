@@ -31,8 +31,8 @@ export type ViewerAccount = Pick<
 	'id' | 'country' | 'serviceIds' | 'followedCriticIds' | 'libraryVersion'
 >
 
-const estimateBytes = ({ likedSeeds, dislikedSeeds, excludedIndexes }: ViewerTaste): number =>
-	CACHE_ENTRY_BYTES + SEED_BYTES * (likedSeeds.length + dislikedSeeds.length) + excludedIndexes.byteLength
+const estimateBytes = ({ recentSeeds, lovedSeeds, dislikedSeeds, excludedIndexes }: ViewerTaste): number =>
+	CACHE_ENTRY_BYTES + SEED_BYTES * (recentSeeds.length + lovedSeeds.length + dislikedSeeds.length) + excludedIndexes.byteLength
 
 @Injectable()
 export class ViewerLoader {

@@ -1,3 +1,6 @@
+/** Ratings below this many stars are low ratings. */
+export const MIN_LIKED_RATING = 3
+
 /** One person's or critic's ratings in stars, oldest first, as index-aligned arrays. */
 export interface RatingSequence {
 	titleIds: number[]
@@ -5,7 +8,15 @@ export interface RatingSequence {
 	isCritic: boolean
 }
 
-/** A sparse title-to-title matrix in compressed rows, with one row for each title that has a rating. */
+/** A sparse title-to-title matrix in compressed rows. */
+export interface NeighbourMatrix {
+	/** The neighbours of row N are at the positions from `rowOffsets[N]` up to `rowOffsets[N + 1]`, strongest first. */
+	rowOffsets: Int32Array
+	neighbourRows: Int32Array
+	neighbourWeights: Float32Array
+}
+
+/** Has one row for each title with a rating. */
 export interface TasteModel {
 	/** The database id of each row's title. */
 	titleIds: Float64Array
@@ -15,8 +26,8 @@ export interface TasteModel {
 	fanCounts: Int32Array
 	/** The fan count from which a title may be called popular. */
 	minPopularFanCount: number
-	/** The neighbours of row N are at the positions from `rowOffsets[N]` up to `rowOffsets[N + 1]`, strongest first. */
-	rowOffsets: Int32Array
-	neighbourRows: Int32Array
-	neighbourWeights: Float32Array
+	/** What people enjoyed soon after each title. */
+	watchedNext: NeighbourMatrix
+	/** What people who rated each title above their own average also rated above it. */
+	alsoLoved: NeighbourMatrix
 }

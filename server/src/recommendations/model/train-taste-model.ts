@@ -1,81 +1,75 @@
-import { mean, sum } from 'es-toolkit/math'
-import { TopList } from '../ranking/top-list.ts'
-import { RatingLog } from './rating-log.ts'
-import type { RatingSequence, TasteModel } from './taste-model.ts'
+import { clamp, mean } from 'es-toolkit/math'
+import { computeNeighbourMatrix, type PairWeighting } from './neighbour-matrix.ts'
+import { MIN_LIKED_RATING, type RatingSequence, type TasteModel } from './taste-model.ts'
 
-const MAX_NEIGHBOURS_PER_TITLE = 200
-/** Divided among titles in proportion to their ratings. At 8 bytes each, this bounds the size of the model. */
-const NEIGHBOUR_BUDGET = 3_000_000
-/** How strongly a pair is discounted for the overall frequency of its first and of its second title. */
-const SOURCE_DISCOUNT_EXPONENT = 0.6
-const TARGET_DISCOUNT_EXPONENT = 0.4
-/** This share of the mean frequency is added to every title's, so that one coincidence makes no strong pair. */
-const SHRINKAGE = 0.5
 const MIN_POPULAR_FAN_COUNT = 5
 const POPULAR_QUANTILE = 0.9
+/** What people enjoyed before a title says less than what they enjoyed after it. */
+const BACKWARD_WEIGHT = 0.2
+/** The distance at which a pair of ratings counts half. */
+const HALF_WEIGHT_DISTANCE = 15
+/** Averaged with a person's ratings, so that a short sequence has a typical mean. */
+const PRIOR_RATINGS = [3.5, 3.5, 3.5]
+/** Ratings this far below a person's mean still count slightly, which keeps people who rate everything alike. */
+const MEAN_RATING_MARGIN = 0.25
 
-type NeighbourMatrix = Pick<TasteModel, 'rowOffsets' | 'neighbourRows' | 'neighbourWeights'>
+/** 2.5 stars or fewer give 0, and 4 stars or more give 1. */
+const getEnjoyment = (rating: number): number => clamp((rating - 2.5) / 1.5, 0, 1)
 
-const computeDiscounts = (totals: Float64Array, exponent: number): Float64Array => {
-	const meanTotal = mean([...totals])
-	return totals.map(total => (total + SHRINKAGE * meanTotal) ** -exponent)
+/** Returns how far each rating exceeds the person's mean. A pair's product is divided by the root of the length. */
+const listExcessRatings = (ratings: number[]): number[] => {
+	const threshold = mean([...ratings, ...PRIOR_RATINGS]) - MEAN_RATING_MARGIN
+	const scale = ratings.length ** -0.25
+	return ratings.map(rating => (rating < MIN_LIKED_RATING ? 0 : scale * Math.max(rating - threshold, 0)))
 }
 
-/** Returns the row and column sums of the co-occurrence matrix, which is too large to keep. */
-const computeTotals = (log: RatingLog): Record<'sourceTotals' | 'targetTotals', Float64Array> => {
-	const sourceTotals = new Float64Array(log.titles.length)
-	const targetTotals = new Float64Array(log.titles.length)
-	for (const row of log.titles.keys()) {
-		const cooccurrences = log.sumCooccurrences(row)
-		for (const targetRow of cooccurrences.listIndexes()) {
-			sourceTotals[row] += cooccurrences.values[targetRow]
-			targetTotals[targetRow] += cooccurrences.values[targetRow]
-		}
-	}
-	return { sourceTotals, targetTotals }
+const WATCHED_NEXT_WEIGHTING: PairWeighting = {
+	listSourceWeights: ratings => ratings,
+	listTargetWeights: ratings => ratings.map(getEnjoyment),
+	maxDistance: 60,
+	getOffsetWeight: offset => (offset > 0 ? 1 : BACKWARD_WEIGHT) / (1 + Math.abs(offset) / HALF_WEIGHT_DISTANCE),
+	sourceDiscountExponent: 0.6,
+	targetDiscountExponent: 0.4,
+	shrinkage: 1,
+	maxNeighboursPerTitle: 200,
+	neighbourBudget: 2_000_000
 }
 
-const selectNeighbours = (log: RatingLog): NeighbourMatrix => {
-	const { sourceTotals, targetTotals } = computeTotals(log)
-	const sourceDiscounts = computeDiscounts(sourceTotals, SOURCE_DISCOUNT_EXPONENT)
-	const targetDiscounts = computeDiscounts(targetTotals, TARGET_DISCOUNT_EXPONENT)
-	const capacities = log.titles.map(({ ratingCount }) =>
-		Math.min(Math.ceil((NEIGHBOUR_BUDGET * ratingCount) / log.ratingCount), MAX_NEIGHBOURS_PER_TITLE)
-	)
-
-	const rowOffsets = new Int32Array(log.titles.length + 1)
-	const neighbourRows = new Int32Array(sum(capacities))
-	const neighbourWeights = new Float32Array(neighbourRows.length)
-	let neighbourCount = 0
-	for (const [row, capacity] of capacities.entries()) {
-		const cooccurrences = log.sumCooccurrences(row)
-		const strongest = new TopList(capacity)
-		for (const targetRow of cooccurrences.listIndexes())
-			strongest.add(targetRow, cooccurrences.values[targetRow] * sourceDiscounts[row] * targetDiscounts[targetRow])
-		for (const { index, score } of strongest.items) {
-			neighbourRows[neighbourCount] = index
-			neighbourWeights[neighbourCount++] = score
-		}
-		rowOffsets[row + 1] = neighbourCount
-	}
-	return {
-		rowOffsets,
-		neighbourRows: neighbourRows.subarray(0, neighbourCount),
-		neighbourWeights: neighbourWeights.subarray(0, neighbourCount)
-	}
+const ALSO_LOVED_WEIGHTING: PairWeighting = {
+	listSourceWeights: listExcessRatings,
+	listTargetWeights: listExcessRatings,
+	maxDistance: 500,
+	getOffsetWeight: () => 1,
+	sourceDiscountExponent: 0.5,
+	targetDiscountExponent: 0.5,
+	shrinkage: 3,
+	maxNeighboursPerTitle: 100,
+	neighbourBudget: 1_000_000
 }
 
-/** Learns which titles people go on to enjoy after each title. */
+/** Learns title-to-title relations and popularity from everyone's ratings. */
 export const trainTasteModel = (sequences: RatingSequence[]): TasteModel => {
-	const log = new RatingLog(sequences)
-	const maxEnjoyment = log.titles.reduce((maximum, title) => Math.max(maximum, title.enjoyment), 1)
-	const fanCounts = Int32Array.from(log.titles, title => title.fanCount)
+	const rowsByTitleId = new Map<number, number>()
+	const totals: { enjoyment: number; fanCount: number }[] = []
+	for (const { titleIds, ratings, isCritic } of sequences) {
+		for (const [position, titleId] of titleIds.entries()) {
+			const row = rowsByTitleId.get(titleId) ?? rowsByTitleId.size
+			rowsByTitleId.set(titleId, row)
+			totals[row] ??= { enjoyment: 0, fanCount: 0 }
+			totals[row].enjoyment += getEnjoyment(ratings[position])
+			if (!isCritic && ratings[position] >= MIN_LIKED_RATING) totals[row].fanCount++
+		}
+	}
+
+	const maxEnjoyment = totals.reduce((maximum, { enjoyment }) => Math.max(maximum, enjoyment), 1)
+	const fanCounts = Int32Array.from(totals, ({ fanCount }) => fanCount)
 	const quantileFanCount = fanCounts.toSorted().at(Math.floor(fanCounts.length * POPULAR_QUANTILE)) ?? 0
 	return {
-		titleIds: Float64Array.from(log.titles, title => title.id),
-		popularities: Float32Array.from(log.titles, title => Math.sqrt(title.enjoyment / maxEnjoyment)),
+		titleIds: Float64Array.from(rowsByTitleId.keys()),
+		popularities: Float32Array.from(totals, ({ enjoyment }) => Math.sqrt(enjoyment / maxEnjoyment)),
 		fanCounts,
 		minPopularFanCount: Math.max(quantileFanCount, MIN_POPULAR_FAN_COUNT),
-		...selectNeighbours(log)
+		watchedNext: computeNeighbourMatrix(sequences, rowsByTitleId, WATCHED_NEXT_WEIGHTING),
+		alsoLoved: computeNeighbourMatrix(sequences, rowsByTitleId, ALSO_LOVED_WEIGHTING)
 	}
 }

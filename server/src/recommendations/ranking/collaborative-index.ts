@@ -1,9 +1,12 @@
-import type { TasteModel } from '../model/taste-model.ts'
+import type { NeighbourMatrix, TasteModel } from '../model/taste-model.ts'
 import { trainTasteModel } from '../model/train-taste-model.ts'
 import { SparseAccumulator } from './sparse-accumulator.ts'
+import { ensureLength } from './typed-arrays.ts'
 import type { TasteSeed, ViewerTaste } from './viewer.ts'
 
 const NO_ROW = -1
+const WATCHED_NEXT_SHARE = 0.68
+const ALSO_LOVED_SHARE = 1 - WATCHED_NEXT_SHARE
 /** The share of its score that a title loses for being the nearest neighbour of a title just given half a star. */
 const MAX_DISLIKE_PENALTY = 0.2
 const PENALIZED_NEIGHBOUR_COUNT = 20
@@ -16,27 +19,47 @@ export interface IndexedModel extends TasteModel {
 export interface CollaborativeScores {
 	/** The titles whose score is above 0. */
 	titleIndexes: Int32Array
-	/** Returns a score from 0 to 1, relative to the viewer's strongest title. */
-	getScore: (titleIndex: number) => number
-	/** Returns the seed that contributes most to the title's score. */
-	findMainSeed: (titleIndex: number) => TasteSeed | undefined
+	/** By title index, from 0 to 1. */
+	scores: Float32Array
+	/** For each title with a score, the title index of the seed that contributes most to it. */
+	mainSeedIndexes: Int32Array
+}
+
+/** Sums of contributions, each with its largest contribution and that contribution's seed. */
+class AttributedSums {
+	readonly sums = new SparseAccumulator()
+	mainContributions = new Float32Array(0)
+	mainSeedIndexes = new Int32Array(0)
+
+	reset(length: number): void {
+		this.sums.reset(length)
+		this.mainContributions = ensureLength(this.mainContributions, length)
+		this.mainSeedIndexes = ensureLength(this.mainSeedIndexes, length)
+	}
+
+	/** Adds `amount`, of which `contribution` is due to the seed at `seedIndex`. */
+	add(index: number, amount: number, contribution: number, seedIndex: number): void {
+		if (this.sums.values[index] === 0 || contribution > this.mainContributions[index]) {
+			this.mainContributions[index] = contribution
+			this.mainSeedIndexes[index] = seedIndex
+		}
+		this.sums.add(index, amount)
+	}
 }
 
 /** Serves a trained TasteModel by title index. Titles that are newer than the model score 0. */
 export class CollaborativeIndex {
 	private model: IndexedModel = { ...trainTasteModel([]), titleIndexes: new Int32Array(0) }
 	private rowsByTitleIndex = new Int32Array(0)
-	private readonly sums = new SparseAccumulator()
-	/** By title index, the largest term of its sum and the position of the seed that gave it. */
-	private mainContributions = new Float32Array(0)
-	private mainSeedPositions = new Int32Array(0)
+	/** The sums of one matrix, by row. */
+	private readonly matrixSums = new AttributedSums()
+	/** The blend of both matrices, by title index. */
+	private readonly totals = new AttributedSums()
 
 	setModel(model: IndexedModel, titleCount: number): void {
 		this.model = model
 		this.rowsByTitleIndex = new Int32Array(titleCount).fill(NO_ROW)
 		for (let row = 0; row < model.titleIndexes.length; row++) this.rowsByTitleIndex[model.titleIndexes[row]] = row
-		this.mainContributions = new Float32Array(titleCount)
-		this.mainSeedPositions = new Int32Array(titleCount)
 	}
 
 	getPopularity(titleIndex: number): number {
@@ -50,53 +73,51 @@ export class CollaborativeIndex {
 	}
 
 	/** The result is backed by shared buffers and is valid until the next call. */
-	computeScores({ likedSeeds, dislikedSeeds }: ViewerTaste): CollaborativeScores {
-		this.sums.reset(this.rowsByTitleIndex.length)
-		for (const [seedPosition, seed] of likedSeeds.entries()) this.addNeighbours(seed, seedPosition)
-		const { values } = this.sums
-		const titleIndexes = this.sums.listIndexes()
-		// The maximum is taken before the penalties so that a penalty cannot raise another title's score.
-		let maxSum = 0
-		for (const titleIndex of titleIndexes) maxSum = Math.max(maxSum, values[titleIndex])
+	computeScores({ recentSeeds, lovedSeeds, dislikedSeeds }: ViewerTaste, titleCount: number): CollaborativeScores {
+		this.totals.reset(titleCount)
+		this.addMatrixScores(this.model.watchedNext, recentSeeds, WATCHED_NEXT_SHARE)
+		this.addMatrixScores(this.model.alsoLoved, lovedSeeds, ALSO_LOVED_SHARE)
+		// Penalties come after scaling, so that they cannot raise another title's score.
 		for (const seed of dislikedSeeds) this.penalizeNeighbours(seed)
-
-		const hasScore = (titleIndex: number): boolean => titleIndex < values.length && values[titleIndex] > 0
-		return {
-			titleIndexes,
-			getScore: titleIndex => (hasScore(titleIndex) ? values[titleIndex] / maxSum : 0),
-			findMainSeed: titleIndex => (hasScore(titleIndex) ? likedSeeds[this.mainSeedPositions[titleIndex]] : undefined)
-		}
+		const { sums, mainSeedIndexes } = this.totals
+		return { titleIndexes: sums.listIndexes(), scores: sums.values, mainSeedIndexes }
 	}
 
 	private getRow(titleIndex: number): number {
 		return titleIndex < this.rowsByTitleIndex.length ? this.rowsByTitleIndex[titleIndex] : NO_ROW
 	}
 
-	private addNeighbours(seed: TasteSeed, seedPosition: number): void {
-		const row = this.getRow(seed.titleIndex)
-		if (row === NO_ROW) return
-		const { sums, mainContributions, mainSeedPositions } = this
-		const { rowOffsets, neighbourRows, neighbourWeights, titleIndexes } = this.model
-		for (let position = rowOffsets[row]; position < rowOffsets[row + 1]; position++) {
-			const titleIndex = titleIndexes[neighbourRows[position]]
-			const contribution = seed.weight * neighbourWeights[position]
-			if (sums.values[titleIndex] === 0 || contribution > mainContributions[titleIndex]) {
-				mainContributions[titleIndex] = contribution
-				mainSeedPositions[titleIndex] = seedPosition
+	/** Sums the neighbours of `seeds` and adds them to the totals, scaled so that the strongest gets `share`. */
+	private addMatrixScores(matrix: NeighbourMatrix, seeds: TasteSeed[], share: number): void {
+		const { rowOffsets, neighbourRows, neighbourWeights } = matrix
+		const { matrixSums, totals } = this
+		const { titleIndexes } = this.model
+		matrixSums.reset(titleIndexes.length)
+		for (const { titleIndex, weight } of seeds) {
+			const row = this.getRow(titleIndex)
+			if (row === NO_ROW) continue
+			for (let position = rowOffsets[row]; position < rowOffsets[row + 1]; position++) {
+				const contribution = weight * neighbourWeights[position]
+				matrixSums.add(neighbourRows[position], contribution, contribution, titleIndex)
 			}
-			sums.add(titleIndex, contribution)
 		}
+
+		const { sums, mainContributions, mainSeedIndexes } = matrixSums
+		const scale = share / sums.getMaximum()
+		for (const row of sums.listIndexes())
+			totals.add(titleIndexes[row], scale * sums.values[row], scale * mainContributions[row], mainSeedIndexes[row])
 	}
 
 	private penalizeNeighbours(seed: TasteSeed): void {
 		const row = this.getRow(seed.titleIndex)
 		if (row === NO_ROW) return
-		const { rowOffsets, neighbourRows, neighbourWeights, titleIndexes } = this.model
+		const { rowOffsets, neighbourRows, neighbourWeights } = this.model.alsoLoved
 		const start = rowOffsets[row]
 		const end = Math.min(rowOffsets[row + 1], start + PENALIZED_NEIGHBOUR_COUNT)
 		for (let position = start; position < end; position++) {
+			const titleIndex = this.model.titleIndexes[neighbourRows[position]]
 			const similarity = neighbourWeights[position] / neighbourWeights[start]
-			this.sums.values[titleIndexes[neighbourRows[position]]] *= 1 - MAX_DISLIKE_PENALTY * seed.weight * similarity
+			this.totals.sums.values[titleIndex] *= 1 - MAX_DISLIKE_PENALTY * seed.weight * similarity
 		}
 	}
 }

@@ -1,12 +1,15 @@
+import { compact } from 'es-toolkit/array'
 import { sumBy } from 'es-toolkit/math'
 import type { CatalogueTitle } from '../../catalogue/catalogue.types.ts'
 import { SparseAccumulator } from './sparse-accumulator.ts'
 import { ensureLength } from './typed-arrays.ts'
-import type { TasteSeed } from './viewer.ts'
+import type { TasteSeed, ViewerTaste } from './viewer.ts'
 
 interface FeatureGroup {
 	/** The share of affinity. The weights of all groups add up to 1. */
 	weight: number
+	/** The seeds that the profile of this group is built from. */
+	seedList: 'recentSeeds' | 'lovedSeeds'
 	/** The number of a title's values that are indexed. */
 	slotCount: number
 	listValues: (title: CatalogueTitle) => (string | number)[]
@@ -14,13 +17,17 @@ interface FeatureGroup {
 
 export const LEAD_ACTOR_COUNT = 4
 
+/** Returns the title's two-year period and both adjacent ones, so that titles from nearby years share features. */
+const listPeriods = ({ year }: CatalogueTitle): number[] =>
+	year ? [-1, 0, 1].map(offset => Math.floor(year / 2) + offset) : []
+
 const FEATURE_GROUPS: FeatureGroup[] = [
-	{ weight: 0.31, slotCount: 5, listValues: title => title.genres },
-	{ weight: 0.08, slotCount: 3, listValues: title => title.tone },
-	{ weight: 0.11, slotCount: 1, listValues: ({ year }) => (year ? [Math.floor(year / 10)] : []) },
-	{ weight: 0.07, slotCount: 1, listValues: ({ originalLanguage }) => (originalLanguage ? [originalLanguage] : []) },
-	{ weight: 0.17, slotCount: 2, listValues: title => title.directors },
-	{ weight: 0.26, slotCount: LEAD_ACTOR_COUNT, listValues: title => title.cast }
+	{ weight: 0.2, seedList: 'recentSeeds', slotCount: 5, listValues: title => title.genres },
+	{ weight: 0.05, seedList: 'recentSeeds', slotCount: 3, listValues: title => title.tone },
+	{ weight: 0.21, seedList: 'recentSeeds', slotCount: 3, listValues: listPeriods },
+	{ weight: 0.07, seedList: 'recentSeeds', slotCount: 1, listValues: title => compact([title.originalLanguage]) },
+	{ weight: 0.27, seedList: 'lovedSeeds', slotCount: 2, listValues: title => title.directors },
+	{ weight: 0.2, seedList: 'lovedSeeds', slotCount: LEAD_ACTOR_COUNT, listValues: title => title.cast }
 ]
 const SLOTS_PER_TITLE = sumBy(FEATURE_GROUPS, group => group.slotCount)
 
@@ -31,7 +38,7 @@ export interface Affinity {
 	upperBound: number
 }
 
-/** The genres, tones, decade, language and people of every title, in a fixed number of slots per title. */
+/** The genres, tones, period, language and people of every title, in a fixed number of slots per title. */
 export class FeatureIndex {
 	private readonly groups = FEATURE_GROUPS.map((group, groupIndex) => ({
 		...group,
@@ -62,23 +69,19 @@ export class FeatureIndex {
 		}
 	}
 
-	/** Builds the taste profile of `seeds`. The result is backed by shared buffers and is valid until the next call. */
-	computeAffinity(seeds: TasteSeed[]): Affinity {
+	/** Builds the taste profile. The result is backed by shared buffers and is valid until the next call. */
+	computeAffinity(taste: ViewerTaste): Affinity {
 		const { slotFeatureIds, slotValues, groupSums, profile } = this
 		profile.reset(this.featureCount)
 		let upperBound = 0
-		for (const { weight, slotCount, firstSlot } of this.groups) {
-			this.sumGroupFeatures(seeds, firstSlot, slotCount)
+		for (const { weight, seedList, slotCount, firstSlot } of this.groups) {
+			this.sumGroupFeatures(taste[seedList], firstSlot, slotCount)
 			let squaredNorm = 0
-			let maxSum = 0
-			for (const featureId of groupSums.listIndexes()) {
-				squaredNorm += groupSums.values[featureId] ** 2
-				maxSum = Math.max(maxSum, groupSums.values[featureId])
-			}
+			for (const featureId of groupSums.listIndexes()) squaredNorm += groupSums.values[featureId] ** 2
 			if (squaredNorm === 0) continue
 			const scale = weight / Math.sqrt(squaredNorm)
 			for (const featureId of groupSums.listIndexes()) profile.add(featureId, groupSums.values[featureId] * scale)
-			upperBound += Math.min(weight, maxSum * scale * Math.sqrt(slotCount))
+			upperBound += Math.min(weight, groupSums.getMaximum() * scale * Math.sqrt(slotCount))
 		}
 
 		const getScore = (titleIndex: number): number => {

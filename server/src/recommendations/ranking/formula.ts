@@ -10,7 +10,7 @@ export interface FormulaWeights {
 export const FORMULA_WEIGHTS: FormulaWeights = { taste: 0.5, critics: 0.3, recency: 0.2 }
 
 /** The parts of taste match, each between 0 and 1. */
-export const TASTE_SHARES = { collaborative: 0.5, affinity: 0.45, popularity: 0.05 }
+export const TASTE_SHARES = { collaborative: 0.48, affinity: 0.49, popularity: 0.03 }
 
 export const MAX_CRITIC_SCORE = 10
 const NEUTRAL_CRITIC_SCORE = 5

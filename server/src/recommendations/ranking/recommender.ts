@@ -1,4 +1,4 @@
-import type { Country } from '@sahra/contract'
+import { type Country, WHATS_NEW_DAY_COUNT } from '@sahra/contract'
 import type { CatalogueTitle, TitleChange } from '../../catalogue/catalogue.types.ts'
 import { CollaborativeIndex, type IndexedModel } from './collaborative-index.ts'
 import { CriticIndex } from './critic-index.ts'
@@ -9,14 +9,12 @@ import { createFlagMask, TitleColumns } from './title-columns.ts'
 import { ensureLength } from './typed-arrays.ts'
 import type { Viewer } from './viewer.ts'
 
-export const NEW_ARRIVAL_DAYS = 14
-
 /** What all viewers in one country share on one day. */
 interface CountryBaseline {
 	day: number
 	/** Each title's score for a viewer with no history who follows nobody. */
 	scores: Float32Array
-	/** The titles whose latest arrival on streaming is at most NEW_ARRIVAL_DAYS old. */
+	/** The titles whose latest arrival on streaming is within WHATS_NEW_DAY_COUNT days. */
 	newArrivalIndexes: Int32Array
 }
 
@@ -61,13 +59,13 @@ export class Recommender {
 			partialScores[index] += weights.critics * (criticTerm - columns.fallbackCriticTerms[index])
 		}
 
-		const collaborative = this.collaborative.computeScores(viewer)
+		const collaborative = this.collaborative.computeScores(viewer, this.titles.length)
 		for (const index of collaborative.titleIndexes)
-			partialScores[index] += weights.taste * TASTE_SHARES.collaborative * collaborative.getScore(index)
+			partialScores[index] += weights.taste * TASTE_SHARES.collaborative * collaborative.scores[index]
 
 		for (const index of viewer.excludedIndexes) partialScores[index] = -Infinity
 
-		const affinity = this.features.computeAffinity(viewer.likedSeeds)
+		const affinity = this.features.computeAffinity(viewer)
 		const affinityWeight = weights.taste * TASTE_SHARES.affinity
 		return { viewer, columns, followedMeans, collaborative, partialScores, affinity, affinityWeight }
 	}
@@ -91,7 +89,7 @@ export class Recommender {
 			const taste = TASTE_SHARES.popularity * this.collaborative.getPopularity(index)
 			scores[index] =
 				weights.taste * taste + weights.critics * columns.fallbackCriticTerms[index] + weights.recency * recency
-			if (day - arrivalDays[index] < NEW_ARRIVAL_DAYS) newArrivalIndexes.push(index)
+			if (day - arrivalDays[index] < WHATS_NEW_DAY_COUNT) newArrivalIndexes.push(index)
 		}
 		return { day, scores, newArrivalIndexes: new Int32Array(newArrivalIndexes) }
 	}

@@ -21,6 +21,12 @@ export class SparseAccumulator {
 		this.values[index] += amount
 	}
 
+	getMaximum(): number {
+		let maximum = 0
+		for (const index of this.listIndexes()) if (this.values[index] > maximum) maximum = this.values[index]
+		return maximum
+	}
+
 	/** Returns a view of the non-zero indexes, valid until the next reset. */
 	listIndexes(): Int32Array {
 		return this.indexes.subarray(0, this.indexCount)

@@ -1,4 +1,5 @@
 import type { Country } from '@sahra/contract'
+import { MIN_LIKED_RATING } from '../model/taste-model.ts'
 
 export interface HistoryEntry {
 	titleIndex: number
@@ -18,8 +19,10 @@ export interface TasteSeed {
 }
 
 export interface ViewerTaste {
-	/** Newest first. */
-	likedSeeds: TasteSeed[]
+	/** The latest liked titles, newest first, weighted mostly by position. */
+	recentSeeds: TasteSeed[]
+	/** The most liked titles, strongest first, weighted mostly by rating. */
+	lovedSeeds: TasteSeed[]
 	dislikedSeeds: TasteSeed[]
 	/** Seen and not-interested titles. */
 	excludedIndexes: Int32Array
@@ -34,27 +37,38 @@ export interface Viewer extends ViewerTaste {
 	today: number
 }
 
-const MIN_LIKED_RATING = 3
 const MAX_SEED_COUNT = 50
-/** A seed's weight falls to a quarter once the user has liked this many later titles. */
-const SEED_DECAY_LENGTH = 9
+
+// `age` is the number of titles that the user has liked since the entry.
+const getShortTermDecay = (age: number): number => 1 / (1 + age / 9) ** 2
+const getLongTermDecay = (age: number): number => 1 / (1 + age / 100)
 
 /** 3 stars give 0.43 and 5 stars give 1. */
 const getLikeStrength = (rating: number): number => (rating - 1.5) / 3.5
+/** 3 stars give 0.04 and 5 stars give 1. */
+const getLoveStrength = (rating: number): number => ((rating - 2.5) / 2.5) ** 2
 /** 2.5 stars give 0.2 and half a star gives 1. */
 const getDislikeStrength = (rating: number): number => (MIN_LIKED_RATING - rating) / 2.5
 
 /** `history` is ordered newest first. Only liked entries age other seeds, so a low rating raises no score. */
 export const createViewerTaste = (history: HistoryEntry[]): ViewerTaste => {
-	const likedSeeds: TasteSeed[] = []
+	const recentSeeds: TasteSeed[] = []
+	const lovedSeeds: TasteSeed[] = []
 	const dislikedSeeds: TasteSeed[] = []
 	for (const { titleIndex, rating, isSeen } of history) {
-		if (likedSeeds.length === MAX_SEED_COUNT) break
 		if (rating === null) continue
-		const decay = (1 + likedSeeds.length / SEED_DECAY_LENGTH) ** -2
-		if (rating >= MIN_LIKED_RATING) likedSeeds.push({ titleIndex, isSeen, weight: decay * getLikeStrength(rating) })
-		else dislikedSeeds.push({ titleIndex, isSeen, weight: decay * getDislikeStrength(rating) })
+		const age = lovedSeeds.length
+		const isLiked = rating >= MIN_LIKED_RATING
+		if (isLiked) lovedSeeds.push({ titleIndex, isSeen, weight: getLongTermDecay(age) * getLoveStrength(rating) })
+		if (age >= MAX_SEED_COUNT) continue
+		if (isLiked) recentSeeds.push({ titleIndex, isSeen, weight: getShortTermDecay(age) * getLikeStrength(rating) })
+		else dislikedSeeds.push({ titleIndex, isSeen, weight: getShortTermDecay(age) * getDislikeStrength(rating) })
 	}
 	const excludedEntries = history.filter(entry => entry.isSeen || entry.isNotInterested)
-	return { likedSeeds, dislikedSeeds, excludedIndexes: new Int32Array(excludedEntries.map(entry => entry.titleIndex)) }
+	return {
+		recentSeeds,
+		lovedSeeds: lovedSeeds.sort((left, right) => right.weight - left.weight).slice(0, MAX_SEED_COUNT),
+		dislikedSeeds,
+		excludedIndexes: new Int32Array(excludedEntries.map(entry => entry.titleIndex))
+	}
 }
