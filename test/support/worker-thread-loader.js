@@ -1,4 +1,2 @@
-import { isMainThread } from 'node:worker_threads'
-
-// Vitest compiles TypeScript only for the main thread. Worker threads that the server starts inherit this preload.
-if (!isMainThread) await import('@swc-node/register/esm-register')
+// Vitest compiles TypeScript only inside its own workers. The training process inherits this preload.
+if (process.argv[1]?.endsWith('.ts')) await import('@swc-node/register/esm-register')

@@ -32,7 +32,7 @@ export class Recommendations1799400000006 implements MigrationInterface {
 					coalesce(rating, CASE
 						WHEN not_interested THEN NULL WHEN favourite THEN 5 WHEN liked THEN 4.5 WHEN watched THEN 3::real
 					END) AS rating,
-					coalesce(rated_at, greatest(watched_at, liked_at), '-infinity') AS occurred_at
+					coalesce(rated_at, greatest(watched_at, liked_at)) AS occurred_at
 				FROM library_entries
 				WHERE watched OR rating IS NOT NULL OR liked OR favourite OR not_interested;
 

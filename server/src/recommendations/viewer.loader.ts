@@ -5,6 +5,7 @@ import { CatalogueStore } from '../catalogue/catalogue.store.ts'
 import type { AuthenticatedUser } from '../http/api-request.ts'
 import { Clock } from '../platform/clock.ts'
 import { getLocalDate } from './local-date.ts'
+import { MIN_LIKED_RATING } from './model/taste-model.ts'
 import { createViewerTaste, type HistoryEntry, type Viewer, type ViewerTaste } from './ranking/viewer.ts'
 
 const MAX_CACHE_BYTES = 16 * 1024 * 1024
@@ -15,8 +16,9 @@ const SEED_BYTES = 80
 /** One row of index-aligned arrays, newest first, which parses several times faster than a row per entry. */
 const HISTORY_QUERY = `
 	SELECT json_agg(title_id) AS "titleIds", json_agg(rating) AS ratings, json_agg(is_seen) AS "seenFlags",
-		json_agg(not_interested) AS "notInterestedFlags"
-	FROM (SELECT * FROM taste_signals WHERE user_id = $1 ORDER BY occurred_at DESC, title_id DESC) AS history`
+		json_agg(not_interested) AS "notInterestedFlags",
+		(max(occurred_at) FILTER (WHERE rating >= ${MIN_LIKED_RATING}))::date - date 'epoch' AS "lastLikedDay"
+	FROM (SELECT * FROM taste_signals WHERE user_id = $1 ORDER BY occurred_at DESC NULLS LAST, title_id DESC) AS history`
 
 interface HistoryColumns {
 	/** Null when the library is empty. */
@@ -24,6 +26,7 @@ interface HistoryColumns {
 	ratings: (number | null)[]
 	seenFlags: boolean[]
 	notInterestedFlags: boolean[]
+	lastLikedDay: number | null
 }
 
 export type ViewerAccount = Pick<
@@ -32,7 +35,9 @@ export type ViewerAccount = Pick<
 >
 
 const estimateBytes = ({ recentSeeds, lovedSeeds, dislikedSeeds, excludedIndexes }: ViewerTaste): number =>
-	CACHE_ENTRY_BYTES + SEED_BYTES * (recentSeeds.length + lovedSeeds.length + dislikedSeeds.length) + excludedIndexes.byteLength
+	CACHE_ENTRY_BYTES +
+	SEED_BYTES * (recentSeeds.length + lovedSeeds.length + dislikedSeeds.length) +
+	excludedIndexes.byteLength
 
 @Injectable()
 export class ViewerLoader {
@@ -50,12 +55,12 @@ export class ViewerLoader {
 
 	async loadViewer({ id, libraryVersion, country, serviceIds, followedCriticIds }: ViewerAccount): Promise<Viewer> {
 		const cacheKey = `${id}:${libraryVersion}`
-		const taste = this.tasteCache.get(cacheKey) ?? createViewerTaste(await this.loadHistory(id))
+		const taste = this.tasteCache.get(cacheKey) ?? (await this.loadTaste(id))
 		this.tasteCache.set(cacheKey, taste)
 		return { country, serviceIds, followedCriticIds, today: getLocalDate(this.clock.now(), country).epochDay, ...taste }
 	}
 
-	private async loadHistory(userId: string): Promise<HistoryEntry[]> {
+	private async loadTaste(userId: string): Promise<ViewerTaste> {
 		const [columns] = await this.dataSource.query<[HistoryColumns]>(HISTORY_QUERY, [userId])
 		const history: HistoryEntry[] = []
 		for (const [position, titleId] of (columns.titleIds ?? []).map(String).entries()) {
@@ -67,6 +72,6 @@ export class ViewerLoader {
 				isNotInterested: columns.notInterestedFlags[position]
 			})
 		}
-		return history
+		return createViewerTaste(history, columns.lastLikedDay)
 	}
 }

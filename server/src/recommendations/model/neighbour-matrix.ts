@@ -128,7 +128,7 @@ export const computeNeighbourMatrix = (
 	}
 	return {
 		rowOffsets,
-		neighbourRows: neighbourRows.subarray(0, neighbourCount),
-		neighbourWeights: neighbourWeights.subarray(0, neighbourCount)
+		neighbourRows: neighbourRows.slice(0, neighbourCount),
+		neighbourWeights: neighbourWeights.slice(0, neighbourCount)
 	}
 }

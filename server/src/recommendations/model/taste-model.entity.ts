@@ -6,7 +6,7 @@ export class TasteModelEntity {
 	@PrimaryColumn('boolean') id!: boolean
 	@Column('uuid') version!: string
 	@Column('timestamptz') trainedAt!: Date
-	/** A TasteModel in the format of `v8.serialize`. */
+	/** The result of serializeModel. */
 	@Column('bytea', { select: false }) data!: Buffer
 	@VirtualColumn('integer', { query: alias => `octet_length(${alias}.data)` }) byteCount!: number
 }

@@ -1,8 +1,9 @@
+import { type ChildProcess, fork } from 'node:child_process'
 import { once } from 'node:events'
 import { extname } from 'node:path'
+import type { Readable } from 'node:stream'
+import { text } from 'node:stream/consumers'
 import { setImmediate } from 'node:timers/promises'
-import { deserialize } from 'node:v8'
-import { Worker } from 'node:worker_threads'
 import {
 	Inject,
 	Injectable,
@@ -15,18 +16,16 @@ import { InjectRepository } from '@nestjs/typeorm'
 import { Repository } from 'typeorm'
 import { CatalogueStore } from '../../catalogue/catalogue.store.ts'
 import { JobsService } from '../../jobs/jobs.service.ts'
-import { Clock, MINUTE_MS } from '../../platform/clock.ts'
+import { Clock, MINUTE_MS, SECOND_MS } from '../../platform/clock.ts'
 import { type Settings, SETTINGS } from '../../settings/settings.ts'
 import { Recommender } from '../ranking/recommender.ts'
+import { deserializeModel } from './model-format.ts'
 import { TasteModelEntity } from './taste-model.entity.ts'
-import type { TasteModel } from './taste-model.ts'
-import type { TrainingRequest } from './training.worker.ts'
 
 const TRAINING_JOB_NAME = 'train-taste-model'
 const TRAINING_TIMEOUT_SECONDS = 300
-/** The worker is a .ts file in the source tree and a .js file in the build, like this module. */
-const WORKER_URL = new URL(`training.worker${extname(import.meta.url)}`, import.meta.url)
-const WORKER_HEAP_MEGABYTES = 1024
+/** A .ts file in the source tree and a .js file in the build, like this module. */
+const TRAINING_MODULE_URL = new URL(`training-process${extname(import.meta.url)}`, import.meta.url)
 const POLL_INTERVAL_MS = MINUTE_MS
 /** These bound the time that loading a model occupies the event loop at once. */
 const SLICE_BYTES = 512 * 1024
@@ -42,7 +41,7 @@ export class TasteModelService implements OnApplicationBootstrap, OnModuleDestro
 	private readonly logger = new Logger(TasteModelService.name)
 	private loadedVersion?: string
 	private pollTimer?: NodeJS.Timeout
-	private worker?: Worker
+	private trainingProcess?: ChildProcess
 
 	constructor(
 		@Inject(SETTINGS) private readonly settings: Settings,
@@ -70,20 +69,25 @@ export class TasteModelService implements OnApplicationBootstrap, OnModuleDestro
 		clearInterval(this.pollTimer)
 	}
 
-	async onApplicationShutdown(): Promise<void> {
-		await this.worker?.terminate()
+	onApplicationShutdown(): void {
+		this.trainingProcess?.kill()
 	}
 
-	/** Trains and stores a model in a worker thread, then serves it. Does nothing while there are no ratings. */
+	/**
+	 * Trains and stores a model, then serves it. Does nothing while there are no ratings. Training runs in a child
+	 * process because a worker thread would add its several hundred megabytes to the server's own memory.
+	 */
 	async trainModel(): Promise<void> {
 		if (!(await this.hasRatings())) return
-		const workerData: TrainingRequest = { databaseUrl: this.settings.DATABASE_URL, startedAt: this.clock.now() }
-		this.worker = new Worker(WORKER_URL, {
-			workerData,
-			resourceLimits: { maxOldGenerationSizeMb: WORKER_HEAP_MEGABYTES }
+		const child = fork(TRAINING_MODULE_URL, [this.clock.now().toISOString()], {
+			env: { ...process.env, DATABASE_URL: this.settings.DATABASE_URL },
+			silent: true,
+			timeout: TRAINING_TIMEOUT_SECONDS * SECOND_MS
 		})
-		const [exitCode] = (await once(this.worker, 'exit')) as [number]
-		if (exitCode !== 0) throw new Error(`The training worker exited with code ${exitCode}`)
+		this.trainingProcess = child
+		const [errorOutput] = await Promise.all([text(child.stderr as Readable), once(child, 'close')])
+		if (child.exitCode !== 0)
+			throw new Error(`Training ended with ${child.signalCode ?? child.exitCode}: ${errorOutput}`)
 		await this.synchronizeModel()
 	}
 
@@ -104,7 +108,7 @@ export class TasteModelService implements OnApplicationBootstrap, OnModuleDestro
 	}
 
 	private async loadModel(stored: TasteModelEntity): Promise<void> {
-		const model = deserialize(await this.readModelData(stored)) as TasteModel
+		const model = deserializeModel(await this.readModelData(stored))
 		const titleIndexes = new Int32Array(model.titleIds.length)
 		for (const [row, titleId] of model.titleIds.entries()) {
 			if (row % TITLES_PER_EVENT_LOOP_TURN === 0) await setImmediate()

@@ -1,6 +1,7 @@
-import { clamp, mean } from 'es-toolkit/math'
+import { mean } from 'es-toolkit/math'
 import { computeNeighbourMatrix, type PairWeighting } from './neighbour-matrix.ts'
-import { MIN_LIKED_RATING, type RatingSequence, type TasteModel } from './taste-model.ts'
+import { getEnjoyment, MIN_LIKED_RATING, type RatingSequence, type TasteModel } from './taste-model.ts'
+import { computeTrends } from './trends.ts'
 
 const MIN_POPULAR_FAN_COUNT = 5
 const POPULAR_QUANTILE = 0.9
@@ -12,9 +13,6 @@ const HALF_WEIGHT_DISTANCE = 15
 const PRIOR_RATINGS = [3.5, 3.5, 3.5]
 /** Ratings this far below a person's mean still count slightly, which keeps people who rate everything alike. */
 const MEAN_RATING_MARGIN = 0.25
-
-/** 2.5 stars or fewer give 0, and 4 stars or more give 1. */
-const getEnjoyment = (rating: number): number => clamp((rating - 2.5) / 1.5, 0, 1)
 
 /** Returns how far each rating exceeds the person's mean. A pair's product is divided by the root of the length. */
 const listExcessRatings = (ratings: number[]): number[] => {
@@ -47,26 +45,26 @@ const ALSO_LOVED_WEIGHTING: PairWeighting = {
 	neighbourBudget: 1_000_000
 }
 
+const countFans = (sequences: RatingSequence[], rowsByTitleId: Map<number, number>): Int32Array => {
+	const fanCounts = new Int32Array(rowsByTitleId.size)
+	for (const { titleIds, ratings } of sequences.filter(sequence => !sequence.isCritic)) {
+		for (const [position, titleId] of titleIds.entries())
+			if (ratings[position] >= MIN_LIKED_RATING) fanCounts[rowsByTitleId.get(titleId) as number]++
+	}
+	return fanCounts
+}
+
 /** Learns title-to-title relations and popularity from everyone's ratings. */
 export const trainTasteModel = (sequences: RatingSequence[]): TasteModel => {
 	const rowsByTitleId = new Map<number, number>()
-	const totals: { enjoyment: number; fanCount: number }[] = []
-	for (const { titleIds, ratings, isCritic } of sequences) {
-		for (const [position, titleId] of titleIds.entries()) {
-			const row = rowsByTitleId.get(titleId) ?? rowsByTitleId.size
-			rowsByTitleId.set(titleId, row)
-			totals[row] ??= { enjoyment: 0, fanCount: 0 }
-			totals[row].enjoyment += getEnjoyment(ratings[position])
-			if (!isCritic && ratings[position] >= MIN_LIKED_RATING) totals[row].fanCount++
-		}
-	}
+	for (const { titleIds } of sequences)
+		for (const titleId of titleIds) if (!rowsByTitleId.has(titleId)) rowsByTitleId.set(titleId, rowsByTitleId.size)
 
-	const maxEnjoyment = totals.reduce((maximum, { enjoyment }) => Math.max(maximum, enjoyment), 1)
-	const fanCounts = Int32Array.from(totals, ({ fanCount }) => fanCount)
+	const fanCounts = countFans(sequences, rowsByTitleId)
 	const quantileFanCount = fanCounts.toSorted().at(Math.floor(fanCounts.length * POPULAR_QUANTILE)) ?? 0
 	return {
 		titleIds: Float64Array.from(rowsByTitleId.keys()),
-		popularities: Float32Array.from(totals, ({ enjoyment }) => Math.sqrt(enjoyment / maxEnjoyment)),
+		...computeTrends(sequences, rowsByTitleId),
 		fanCounts,
 		minPopularFanCount: Math.max(quantileFanCount, MIN_POPULAR_FAN_COUNT),
 		watchedNext: computeNeighbourMatrix(sequences, rowsByTitleId, WATCHED_NEXT_WEIGHTING),

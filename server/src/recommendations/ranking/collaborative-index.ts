@@ -1,5 +1,7 @@
+import { clamp } from 'es-toolkit/math'
 import type { NeighbourMatrix, TasteModel } from '../model/taste-model.ts'
 import { trainTasteModel } from '../model/train-taste-model.ts'
+import { createTrendLookup } from '../model/trends.ts'
 import { SparseAccumulator } from './sparse-accumulator.ts'
 import { ensureLength } from './typed-arrays.ts'
 import type { TasteSeed, ViewerTaste } from './viewer.ts'
@@ -7,6 +9,7 @@ import type { TasteSeed, ViewerTaste } from './viewer.ts'
 const NO_ROW = -1
 const WATCHED_NEXT_SHARE = 0.68
 const ALSO_LOVED_SHARE = 1 - WATCHED_NEXT_SHARE
+const TREND_WEIGHT = 0.33
 /** The share of its score that a title loses for being the nearest neighbour of a title just given half a star. */
 const MAX_DISLIKE_PENALTY = 0.2
 const PENALIZED_NEIGHBOUR_COUNT = 20
@@ -17,7 +20,7 @@ export interface IndexedModel extends TasteModel {
 }
 
 export interface CollaborativeScores {
-	/** The titles whose score is above 0. */
+	/** The neighbours of the viewer's seeds. Every other title scores 0. */
 	titleIndexes: Int32Array
 	/** By title index, from 0 to 1. */
 	scores: Float32Array
@@ -73,10 +76,12 @@ export class CollaborativeIndex {
 	}
 
 	/** The result is backed by shared buffers and is valid until the next call. */
-	computeScores({ recentSeeds, lovedSeeds, dislikedSeeds }: ViewerTaste, titleCount: number): CollaborativeScores {
+	computeScores(taste: ViewerTaste, titleCount: number): CollaborativeScores {
+		const { recentSeeds, lovedSeeds, dislikedSeeds, lastLikedDay } = taste
 		this.totals.reset(titleCount)
 		this.addMatrixScores(this.model.watchedNext, recentSeeds, WATCHED_NEXT_SHARE)
 		this.addMatrixScores(this.model.alsoLoved, lovedSeeds, ALSO_LOVED_SHARE)
+		this.addTrends(lastLikedDay)
 		// Penalties come after scaling, so that they cannot raise another title's score.
 		for (const seed of dislikedSeeds) this.penalizeNeighbours(seed)
 		const { sums, mainSeedIndexes } = this.totals
@@ -106,6 +111,13 @@ export class CollaborativeIndex {
 		const scale = share / sums.getMaximum()
 		for (const row of sums.listIndexes())
 			totals.add(titleIndexes[row], scale * sums.values[row], scale * mainContributions[row], mainSeedIndexes[row])
+	}
+
+	private addTrends(epochDay: number | null): void {
+		const getTrend = createTrendLookup(this.model.trends, epochDay)
+		const { sums } = this.totals
+		for (const index of sums.listIndexes())
+			sums.values[index] = clamp(sums.values[index] + TREND_WEIGHT * getTrend(this.rowsByTitleIndex[index]), 0, 1)
 	}
 
 	private penalizeNeighbours(seed: TasteSeed): void {

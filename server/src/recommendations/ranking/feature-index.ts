@@ -1,4 +1,4 @@
-import { compact } from 'es-toolkit/array'
+import { compact, maxBy } from 'es-toolkit/array'
 import { sumBy } from 'es-toolkit/math'
 import type { CatalogueTitle } from '../../catalogue/catalogue.types.ts'
 import { SparseAccumulator } from './sparse-accumulator.ts'
@@ -9,7 +9,7 @@ interface FeatureGroup {
 	/** The share of affinity. The weights of all groups add up to 1. */
 	weight: number
 	/** The seeds that the profile of this group is built from. */
-	seedList: 'recentSeeds' | 'lovedSeeds'
+	seedList: 'recent' | 'loved' | 'newestRelease'
 	/** The number of a title's values that are indexed. */
 	slotCount: number
 	listValues: (title: CatalogueTitle) => (string | number)[]
@@ -22,12 +22,13 @@ const listPeriods = ({ year }: CatalogueTitle): number[] =>
 	year ? [-1, 0, 1].map(offset => Math.floor(year / 2) + offset) : []
 
 const FEATURE_GROUPS: FeatureGroup[] = [
-	{ weight: 0.2, seedList: 'recentSeeds', slotCount: 5, listValues: title => title.genres },
-	{ weight: 0.05, seedList: 'recentSeeds', slotCount: 3, listValues: title => title.tone },
-	{ weight: 0.21, seedList: 'recentSeeds', slotCount: 3, listValues: listPeriods },
-	{ weight: 0.07, seedList: 'recentSeeds', slotCount: 1, listValues: title => compact([title.originalLanguage]) },
-	{ weight: 0.27, seedList: 'lovedSeeds', slotCount: 2, listValues: title => title.directors },
-	{ weight: 0.2, seedList: 'lovedSeeds', slotCount: LEAD_ACTOR_COUNT, listValues: title => title.cast }
+	{ weight: 0.18, seedList: 'recent', slotCount: 5, listValues: title => title.genres },
+	{ weight: 0.04, seedList: 'recent', slotCount: 3, listValues: title => title.tone },
+	{ weight: 0.11, seedList: 'recent', slotCount: 3, listValues: listPeriods },
+	{ weight: 0.06, seedList: 'recent', slotCount: 1, listValues: title => compact([title.originalLanguage]) },
+	{ weight: 0.11, seedList: 'newestRelease', slotCount: 3, listValues: listPeriods },
+	{ weight: 0.29, seedList: 'loved', slotCount: 2, listValues: title => title.directors },
+	{ weight: 0.21, seedList: 'loved', slotCount: LEAD_ACTOR_COUNT, listValues: title => title.cast }
 ]
 const SLOTS_PER_TITLE = sumBy(FEATURE_GROUPS, group => group.slotCount)
 
@@ -50,10 +51,13 @@ export class FeatureIndex {
 	private slotFeatureIds = new Int32Array(0)
 	/** The slots of one group form a unit vector. */
 	private slotValues = new Float32Array(0)
+	private years = new Int32Array(0)
 	private readonly groupSums = new SparseAccumulator()
 	private readonly profile = new SparseAccumulator()
 
 	setTitle(title: CatalogueTitle): void {
+		this.years = ensureLength(this.years, title.index + 1)
+		this.years[title.index] = title.year ?? 0
 		const start = title.index * SLOTS_PER_TITLE
 		const end = start + SLOTS_PER_TITLE
 		this.slotFeatureIds = ensureLength(this.slotFeatureIds, end).fill(0, start, end)
@@ -70,12 +74,14 @@ export class FeatureIndex {
 	}
 
 	/** Builds the taste profile. The result is backed by shared buffers and is valid until the next call. */
-	computeAffinity(taste: ViewerTaste): Affinity {
+	computeAffinity({ recentSeeds, lovedSeeds }: ViewerTaste): Affinity {
+		const newestSeed = maxBy([...recentSeeds, ...lovedSeeds], seed => this.years[seed.titleIndex])
+		const seedLists = { recent: recentSeeds, loved: lovedSeeds, newestRelease: compact([newestSeed]) }
 		const { slotFeatureIds, slotValues, groupSums, profile } = this
 		profile.reset(this.featureCount)
 		let upperBound = 0
 		for (const { weight, seedList, slotCount, firstSlot } of this.groups) {
-			this.sumGroupFeatures(taste[seedList], firstSlot, slotCount)
+			this.sumGroupFeatures(seedLists[seedList], firstSlot, slotCount)
 			let squaredNorm = 0
 			for (const featureId of groupSums.listIndexes()) squaredNorm += groupSums.values[featureId] ** 2
 			if (squaredNorm === 0) continue

@@ -24,6 +24,8 @@ export interface ViewerTaste {
 	/** The most liked titles, strongest first, weighted mostly by rating. */
 	lovedSeeds: TasteSeed[]
 	dislikedSeeds: TasteSeed[]
+	/** The epoch day of the latest liked entry, or null when it is unknown. */
+	lastLikedDay: number | null
 	/** Seen and not-interested titles. */
 	excludedIndexes: Int32Array
 }
@@ -51,7 +53,7 @@ const getLoveStrength = (rating: number): number => ((rating - 2.5) / 2.5) ** 2
 const getDislikeStrength = (rating: number): number => (MIN_LIKED_RATING - rating) / 2.5
 
 /** `history` is ordered newest first. Only liked entries age other seeds, so a low rating raises no score. */
-export const createViewerTaste = (history: HistoryEntry[]): ViewerTaste => {
+export const createViewerTaste = (history: HistoryEntry[], lastLikedDay: number | null): ViewerTaste => {
 	const recentSeeds: TasteSeed[] = []
 	const lovedSeeds: TasteSeed[] = []
 	const dislikedSeeds: TasteSeed[] = []
@@ -69,6 +71,7 @@ export const createViewerTaste = (history: HistoryEntry[]): ViewerTaste => {
 		recentSeeds,
 		lovedSeeds: lovedSeeds.sort((left, right) => right.weight - left.weight).slice(0, MAX_SEED_COUNT),
 		dislikedSeeds,
+		lastLikedDay,
 		excludedIndexes: new Int32Array(excludedEntries.map(entry => entry.titleIndex))
 	}
 }
