@@ -13,7 +13,7 @@ export default defineConfig({
 	resolve: { alias: appAliases },
 	ssr: { resolve: { conditions: ['sahra-source', 'node'] } },
 	test: {
-		execArgv: ['--import', new URL('./test/support/worker-thread-loader.js', import.meta.url).href],
+		execArgv: ['--import', new URL('./test/support/child-process-loader.js', import.meta.url).href],
 		testTimeout: 90_000,
 		hookTimeout: 180_000,
 		expect: { poll: { timeout: 20_000 } },

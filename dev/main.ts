@@ -1,6 +1,8 @@
 import { parseArgs } from 'node:util'
+import { DataSource } from 'typeorm'
 import { createServer as createViteServer } from 'vite'
-import { migrateDatabase, runWithDatabase } from '../server/src/database/data-source.ts'
+import { CatalogueStore } from '../server/src/catalogue/catalogue.store.ts'
+import { migrateDatabase } from '../server/src/database/data-source.ts'
 import { FeedsService } from '../server/src/listings/feeds/feeds.service.ts'
 import { runEntryPoint } from '../server/src/platform/startup-error.ts'
 import { createDatabaseIfMissing, getDevDatabaseUrl } from './database.ts'
@@ -19,13 +21,6 @@ await runEntryPoint(async () => {
 	const databaseUrl = getDevDatabaseUrl()
 	await createDatabaseIfMissing(databaseUrl)
 	await migrateDatabase(databaseUrl)
-	await runWithDatabase(databaseUrl, async dataSource => {
-		if (!options.empty) {
-			await loadDemoCatalogue(dataSource)
-			await startSampleFeeds(dataSource)
-		}
-		await createTestLogins(dataSource)
-	})
 
 	const inbox = await startInbox(({ to, text }) => console.log(`Mail to ${to}: ${text.split('\n')[0]}`))
 	await serveInbox(inbox, PORTS.inbox)
@@ -35,6 +30,14 @@ await runEntryPoint(async () => {
 		PORT: String(PORTS.api),
 		SMS_GATEWAY_ADDRESS: '{number}@sms.sahra.example'
 	})
+
+	const dataSource = app.get(DataSource)
+	if (!options.empty) {
+		await loadDemoCatalogue(dataSource)
+		await startSampleFeeds(dataSource)
+	}
+	await createTestLogins(dataSource)
+	await app.get(CatalogueStore).applyChanges()
 	await app.get(FeedsService).enqueueDueSources()
 
 	const preview = await createViteServer({

@@ -6,6 +6,7 @@ import { i18n } from '@i18n'
 import { type Services, ServicesContext } from '@services'
 import { type AppStore, startAppStore } from '@store/store'
 import { createPaperTheme } from '@theme'
+import { memoize } from 'es-toolkit/function'
 import { type FC, useEffect, useMemo, useState } from 'react'
 import { I18nextProvider } from 'react-i18next'
 import { StatusBar } from 'react-native'
@@ -18,13 +19,16 @@ import { StyleSheet, useUnistyles } from 'react-native-unistyles'
 import { Provider as StoreProvider } from 'react-redux'
 import { RootNavigator } from './navigation/RootNavigator'
 
+/** Android can remount App without restarting JavaScript, and two stores would overwrite each other's storage. */
+const getAppStore = memoize(startAppStore)
+
 export const App: FC<{ services: Services }> = ({ services }) => {
 	const { theme } = useUnistyles()
 	const paperTheme = useMemo(() => createPaperTheme(theme), [theme])
 	const [store, setStore] = useState<AppStore>()
 
 	useEffect(() => {
-		startAppStore(services).then(setStore, services.crashReporter.captureError)
+		getAppStore(services).then(setStore, services.crashReporter.captureError)
 	}, [services])
 
 	// The native splash screen stays visible until the persisted state is restored.

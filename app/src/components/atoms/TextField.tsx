@@ -1,3 +1,4 @@
+import { useAnnouncement } from '@hooks/useAnnouncement'
 import { type Direction, useFormatter } from '@i18n'
 import { FONTS, MAX_FONT_SCALE } from '@theme'
 import { type FC, type ReactNode, type Ref, useState } from 'react'
@@ -32,6 +33,7 @@ export const TextField: FC<Props> = ({
 	const { theme } = useUnistyles()
 	const formatter = useFormatter()
 	const [isFocused, setIsFocused] = useState(false)
+	useAnnouncement(error)
 
 	return (
 		<View style={styles.field}>
@@ -56,7 +58,7 @@ export const TextField: FC<Props> = ({
 				{endAccessory}
 			</View>
 			{error !== undefined && (
-				<Text role='alert' aria-live='polite' variant='bodySmall' color='danger'>
+				<Text role='alert' variant='bodySmall' color='danger'>
 					{error}
 				</Text>
 			)}

@@ -1,4 +1,5 @@
 import { Icon, Text } from '@components/atoms'
+import { useAnnouncement } from '@hooks/useAnnouncement'
 import { CircleAlertIcon, type IconSource, InfoIcon } from '@icons'
 import type { FC } from 'react'
 import { View } from 'react-native'
@@ -10,14 +11,17 @@ interface Props {
 	isError?: boolean
 }
 
-export const Banner: FC<Props> = ({ message, isError = false, icon = isError ? CircleAlertIcon : InfoIcon }) => (
-	<View role={isError ? 'alert' : 'status'} aria-live='polite' style={styles.banner(isError)}>
-		<Icon source={icon} size={20} color={isError ? 'danger' : 'link'} />
-		<Text variant='bodySmall' style={styles.message}>
-			{message}
-		</Text>
-	</View>
-)
+export const Banner: FC<Props> = ({ message, isError = false, icon = isError ? CircleAlertIcon : InfoIcon }) => {
+	useAnnouncement(isError ? message : undefined)
+	return (
+		<View role={isError ? 'alert' : 'status'} style={styles.banner(isError)}>
+			<Icon source={icon} size={20} color={isError ? 'danger' : 'link'} />
+			<Text variant='bodySmall' style={styles.message}>
+				{message}
+			</Text>
+		</View>
+	)
+}
 
 const styles = StyleSheet.create(theme => ({
 	banner: (isError: boolean) => ({

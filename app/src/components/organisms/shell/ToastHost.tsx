@@ -1,8 +1,9 @@
 import { Button, Text } from '@components/atoms'
+import { useAnnouncement } from '@hooks/useAnnouncement'
 import { useAppDispatch, useAppSelector } from '@store'
 import { toastDismissed } from '@store/ui'
 import { type FC, useEffect } from 'react'
-import { AccessibilityInfo, View } from 'react-native'
+import { View } from 'react-native'
 import { StyleSheet } from 'react-native-unistyles'
 
 const TOAST_DURATION_MS = 5000
@@ -12,10 +13,10 @@ const BOTTOM_OFFSET = 96
 export const ToastHost: FC = () => {
 	const dispatch = useAppDispatch()
 	const toast = useAppSelector(state => state.ui.toast)
+	useAnnouncement(toast?.message)
 
 	useEffect(() => {
 		if (!toast) return undefined
-		AccessibilityInfo.announceForAccessibility(toast.message)
 		const timer = setTimeout(() => dispatch(toastDismissed()), TOAST_DURATION_MS)
 		return () => clearTimeout(timer)
 	}, [dispatch, toast])
@@ -50,7 +51,8 @@ const styles = StyleSheet.create((theme, runtime) => ({
 		position: 'absolute',
 		start: 0,
 		end: 0,
-		bottom: runtime.insets.bottom + BOTTOM_OFFSET,
+		bottom: Math.max(runtime.insets.ime + theme.space.lg, runtime.insets.bottom + BOTTOM_OFFSET),
+		pointerEvents: 'box-none',
 		alignItems: 'center',
 		paddingHorizontal: theme.space.lg
 	},
