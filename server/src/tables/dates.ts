@@ -1,3 +1,4 @@
+import { once } from 'es-toolkit/function'
 import { DateTime } from 'luxon'
 import { normalizeNumerals } from './cell-text.ts'
 import { CellError } from './table-errors.ts'
@@ -54,13 +55,20 @@ const parseYearLastDate = (match: RegExpExecArray, order: DateOrder): DateTime =
 	})
 }
 
+/** Building a parser loads the locale's month names, so it happens once and only when a file needs it. */
+const getMonthNameParsers = once(() =>
+	MONTH_NAME_LOCALES.flatMap(locale => {
+		const options = { zone: 'utc', locale, numberingSystem: 'latn' }
+		return MONTH_NAME_FORMATS.map(format => ({ parser: DateTime.buildFormatParser(format, options), options }))
+	})
+)
+
 const parseMonthNameDate = (text: string): DateTime | null => {
-	const words = text.replace(/[-,، ]+/g, ' ')
-	for (const locale of MONTH_NAME_LOCALES) {
-		for (const format of MONTH_NAME_FORMATS) {
-			const date = DateTime.fromFormat(words, format, { zone: 'utc', locale, numberingSystem: 'latn' })
-			if (date.isValid) return date
-		}
+	const words = text.split(/[-,، ]+/)
+	if (words.length !== 3) return null
+	for (const { parser, options } of getMonthNameParsers()) {
+		const date = DateTime.fromFormatParser(words.join(' '), parser, options)
+		if (date.isValid) return date
 	}
 	return null
 }

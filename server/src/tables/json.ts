@@ -1,4 +1,5 @@
 import { isPlainObject } from 'es-toolkit/predicate'
+import { cleanText } from './cell-text.ts'
 import { mapColumnIndexes } from './header.ts'
 import { createEmptyFileError, createTooLargeError, TableError } from './table-errors.ts'
 import type { RawRecord, RawTable, TableLayout } from './table.types.ts'
@@ -12,10 +13,11 @@ const parseItems = (content: Buffer): JsonObject[] => {
 	let root: unknown
 	try {
 		root = JSON.parse(new TextDecoder().decode(content))
-	} catch {
+	} catch (error) {
+		const { message } = error as SyntaxError
 		throw new TableError('malformed_json', {
-			ar: 'الملف ليس JSON صالحًا. قد يكون مقطوعًا.',
-			en: 'The file is not valid JSON. It may be cut off.'
+			ar: `الملف ليس JSON صالحًا أو أنه مقطوع: ${cleanText(message)}`,
+			en: `The file is cut off or is not valid JSON: ${cleanText(message)}`
 		})
 	}
 	const items: unknown = isPlainObject(root) ? root.items : root
@@ -30,8 +32,8 @@ const formatScalar = (value: unknown, key: string, line: number): string => {
 	if (value === null || value === undefined) return ''
 	if (typeof value === 'string' || typeof value === 'number' || typeof value === 'boolean') return String(value)
 	throw new TableError('malformed_json', {
-		ar: `الحقل ${key} في العنصر ${line} يجب أن يكون نصًا أو رقمًا أو قائمة منهما.`,
-		en: `The field ${key} of item ${line} must be text, a number or a list of them.`
+		ar: `الحقل ${cleanText(key)} في العنصر ${line} يجب أن يكون نصًا أو رقمًا أو قائمة منهما.`,
+		en: `The field ${cleanText(key)} of item ${line} must be text, a number or a list of them.`
 	})
 }
 

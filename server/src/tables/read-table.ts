@@ -68,11 +68,12 @@ export const readTable = async <Column extends string>(
 	const header = dropRightWhile(rawTable.header.map(cleanText), name => name === '')
 	const indexes = mapColumnIndexes(header, layout)
 	const rows: TableRow<Column>[] = []
+	let recordCount = 0
 	for await (const { line, values: rawValues } of rawTable.records) {
-		if (line % ROWS_PER_EVENT_LOOP_TURN === 0) await setImmediate()
+		if (recordCount % ROWS_PER_EVENT_LOOP_TURN === 0) await setImmediate()
 		const values = rawValues.map(cleanText)
 		if (values.some(Boolean)) rows.push(createRow({ line, values }, header.length, layout.columns, indexes))
-		if (rows.length > MAX_ROW_COUNT) {
+		if (++recordCount > MAX_ROW_COUNT) {
 			throw new TableError('too_many_rows', {
 				ar: `في الملف أكثر من ${MAX_ROW_COUNT} صف. قسّمه إلى ملفات أصغر.`,
 				en: `The file has more than ${MAX_ROW_COUNT} rows. Split it into smaller files.`
