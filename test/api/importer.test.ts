@@ -1,15 +1,9 @@
-import { DataSource } from 'typeorm'
-import { afterAll, beforeEach, describe, expect, test } from 'vitest'
-import { createDataSourceOptions } from '../../server/src/database/data-source.ts'
+import { beforeEach, describe, expect, test } from 'vitest'
 import { importFile } from '../../server/src/importer/import-file.ts'
 import { startTestServer } from '../support/test-server.ts'
 
 const server = await startTestServer()
-// The importer needs only the database, and the server's background jobs would reference the titles deleted below.
-await server.stop()
-const dataSource = await new DataSource(createDataSourceOptions(server.databaseUrl)).initialize()
-afterAll(() => dataSource.destroy())
-
+const { dataSource } = server
 const NOW = new Date('2026-03-10T22:00:00Z')
 
 const importCsv = (kind, lines, options = {}) =>
@@ -26,7 +20,9 @@ const TITLE_LINES = [
 ]
 
 beforeEach(async () => {
-	await dataSource.query('DELETE FROM offers; DELETE FROM showtimes; DELETE FROM critics; DELETE FROM titles')
+	for (const table of ['offers', 'showtimes', 'title_arrivals', 'critics', 'titles']) {
+		await dataSource.query(`DELETE FROM ${table}`)
+	}
 	await importCsv('titles', TITLE_LINES)
 })
 

@@ -65,7 +65,7 @@ const getMonthNameParsers = once(() =>
 
 const parseMonthNameDate = (text: string): DateTime | null => {
 	const words = text.split(/[-,، ]+/)
-	if (words.length !== 3) return null
+	if (words.length < 3) return null
 	for (const { parser, options } of getMonthNameParsers()) {
 		const date = DateTime.fromFormatParser(words.join(' '), parser, options)
 		if (date.isValid) return date
