@@ -44,6 +44,11 @@ describe('GET /taste', () => {
 		expect(taste.directors.map(person => person.name)).toEqual(['Rated 5', 'Rated 4', 'Rated 3', 'Rated 2', 'Rated 1'])
 	})
 
+	test('lists the best-rated titles and omits disliked ones', async () => {
+		const taste = await getTaste([1, 4, 5].map(rating => [{ titleEn: `Rated ${rating}` }, { rating }]))
+		expect(taste.topTitles.map(title => title.titleEn)).toEqual(['Rated 5', 'Rated 4'])
+	})
+
 	test('takes an Arabic name from any title that has it', async () => {
 		const taste = await getTaste([
 			[{ cast: ['Faten Hamama'] }, { rating: 5 }],

@@ -24,6 +24,13 @@ async function openLibrary(entryValues, { language = 'en', ...contextOptions } =
 	return { ...device, client }
 }
 
+/** Syncs run one at a time, so the request of a new sync shows that the previous one has been stored. */
+async function waitForStoredLibrary(page) {
+	const incrementalRequest = page.waitForRequest(/\/library\?since=/)
+	await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')))
+	await incrementalRequest
+}
+
 test('acceptance check 5: Taste asks for more ratings when the library is empty', async () => {
 	const { page } = await openApp({ client: await server.createClient(), path: '/library' })
 	await page.getByRole('button', { name: 'Taste' }).click()
@@ -67,6 +74,14 @@ test.each([
 	await expect.poll(() => listEntries(client)).toMatchObject([{ watched: false, liked: true }])
 })
 
+test('a short drag neither removes nor opens the title, and the next press opens it', async () => {
+	const { page } = await openLibrary({ watched: true })
+	const positions = { sourcePosition: { x: 200, y: 50 }, targetPosition: { x: 170, y: 50 } }
+	await getTitleRow(page).dragTo(getTitleRow(page), { ...positions, steps: 10 })
+	await getTitleRow(page).click()
+	await expect(page.getByRole('checkbox', { name: 'Watched' })).toBeChecked()
+})
+
 test('a removal from the options sheet can be undone', async () => {
 	const { page } = await openLibrary({ watched: true })
 	await page.getByRole('button', { name: 'Options for Theeb' }).click()
@@ -76,11 +91,27 @@ test('a removal from the options sheet can be undone', async () => {
 	await expect(getTitleRow(page)).toBeVisible()
 })
 
+test('a second tap on a star gives a half star', async () => {
+	const client = await server.createClient()
+	const { page } = await openApp({ client, path: `/title/${title.id}` })
+	await page.getByRole('button', { name: 'Rate 4 out of 5' }).dblclick()
+	await expect.poll(() => listEntries(client)).toMatchObject([{ rating: 3.5 }])
+})
+
+test('a title marked Not interested can be restored', async () => {
+	const client = await server.createClient()
+	await server.fixtures.createLibraryEntry({ userId: client.user.id, titleId: title.id, notInterested: true })
+	const { page } = await openApp({ client, path: '/settings/not-interested' })
+	await page.getByRole('button', { name: 'Restore Theeb' }).click()
+	await expect.poll(() => listEntries(client)).toEqual([])
+})
+
 test.each([
 	['unreachable', route => route.abort()],
 	['slow', () => undefined]
 ])('a cold start shows the stored library and "Last updated" when the API is %s', async (_name, handleRoute) => {
 	const { page } = await openLibrary({ watched: true })
+	await waitForStoredLibrary(page)
 	await page.route('**/api/**', handleRoute)
 	await page.reload()
 	await expect(getTitleRow(page)).toBeVisible()

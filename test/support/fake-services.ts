@@ -1,6 +1,13 @@
+import { createPollingPush } from '../../app/src/services/push.ts'
 import { createBillingClient } from '../../app/src/services/subscriptions.ts'
 
 const TOKENS_KEY = 'keychain:tokens'
+const DENIED_NOTIFICATIONS = {
+	getPermission: async () => 'denied',
+	requestPermission: async () => 'denied',
+	removeMessages: async () => undefined,
+	onMessagePress: () => () => undefined
+}
 
 function createMemoryStorage(rows) {
 	return {
@@ -27,6 +34,7 @@ export function createFakeServices(fakeApi, storedRows = new Map()) {
 		writeTokens: async tokens => void storedRows.set(TOKENS_KEY, tokens),
 		clearTokens: async () => void storedRows.delete(TOKENS_KEY)
 	}
+	const storage = createMemoryStorage(storedRows)
 	const api = fakeApi.createClient(tokenVault)
 
 	return {
@@ -34,7 +42,7 @@ export function createFakeServices(fakeApi, storedRows = new Map()) {
 		capturedErrors,
 		api,
 		tokenVault,
-		storage: createMemoryStorage(storedRows),
+		storage,
 		network: {
 			onConnectivityChange: listener => void connectivityListeners.push(listener),
 			setOnline: isOnline => connectivityListeners.forEach(listener => listener(isOnline))
@@ -44,6 +52,7 @@ export function createFakeServices(fakeApi, storedRows = new Map()) {
 			hideSplashScreen: () => undefined,
 			onForeground: () => undefined
 		},
+		push: createPollingPush(api, storage, DENIED_NOTIFICATIONS),
 		subscriptions: { ...createBillingClient(api, 'apple'), submitUnfinishedPurchases: async () => undefined },
 		crashReporter: { setUserId: () => undefined, captureError: error => void capturedErrors.push(error) }
 	}

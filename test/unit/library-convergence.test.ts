@@ -50,6 +50,7 @@ test('two devices converge on the last edit of every field despite drops, duplic
 	const property = fc.asyncProperty(fc.array(stepArbitrary, { maxLength: 40, size: 'max' }), async steps => {
 		const { devices, titles, serverEntries } = await runSteps(steps)
 
+		expect(devices.flatMap(device => device.capturedErrors)).toEqual([])
 		expect(devices.map(device => device.countPendingEdits())).toEqual([0, 0])
 		for (const [titleIndex, title] of titles.entries()) {
 			const edits = steps.filter(step => step.type === 'edit' && step.titleIndex === titleIndex)

@@ -1,4 +1,5 @@
 import { z } from 'zod'
+import { titleSummarySchema } from '../catalogue/index.ts'
 import { GENRES, TONES } from '../vocabulary/index.ts'
 
 /** The number of rated or watched titles from which the taste charts are shown. */
@@ -16,6 +17,7 @@ export const tasteSchema = z.object({
 	/** The number of rated or watched titles. */
 	titleCount: z.number(),
 	meanRating: z.number().nullable(),
+	topTitles: z.array(titleSummarySchema),
 	genres: z.array(tasteTotalSchema.extend({ genre: z.enum(GENRES) })),
 	decades: z.array(tasteTotalSchema.extend({ decade: z.number() })),
 	directors: z.array(tastePersonSchema),

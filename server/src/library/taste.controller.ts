@@ -18,7 +18,7 @@ export class TasteController {
 	@Get()
 	@Endpoint({ access: 'user', summary: 'Top genres, decades, people and tones of the library', response: tasteSchema })
 	getTaste(@CurrentUser() user: AuthenticatedUser): Promise<Taste> {
-		return this.taste.getTaste(user.id)
+		return this.taste.getTaste(user)
 	}
 
 	@Get('deck')

@@ -10,6 +10,8 @@ import type { AuthenticatedUser } from '../http/api-request.ts'
 import { HOUR_MS } from '../platform/clock.ts'
 import { computeTaste } from './taste.ts'
 
+const TOP_TITLE_COUNT = 4
+const MIN_TOP_TITLE_RATING = 3.5
 const DECK_SIZE = 100
 /** The number of titles kept from each ranking: Arabic-language titles, and all others. */
 const WELL_KNOWN_TITLE_COUNT = 500
@@ -32,17 +34,19 @@ export class TasteService {
 		catalogue.addListener(() => (this.wellKnownTitles = null))
 	}
 
-	async getTaste(userId: string): Promise<Taste> {
+	async getTaste(user: AuthenticatedUser): Promise<Taste> {
 		const rows = await this.dataSource.query<{ titleId: string; rating: number | null }[]>(
 			`SELECT title_id AS "titleId", rating FROM library_entries
-			WHERE user_id = $1 AND (watched OR rating IS NOT NULL) ORDER BY title_id`,
-			[userId]
+			WHERE user_id = $1 AND (watched OR rating IS NOT NULL)
+			ORDER BY rating DESC NULLS LAST, favourite DESC, liked DESC, title_id`,
+			[user.id]
 		)
 		const samples = rows.flatMap(({ titleId, rating }) => {
 			const title = this.catalogue.findTitle(titleId)
 			return title ? [{ title, rating }] : []
 		})
-		return computeTaste(samples)
+		const topSamples = samples.slice(0, TOP_TITLE_COUNT).filter(({ rating }) => (rating ?? 0) >= MIN_TOP_TITLE_RATING)
+		return { ...computeTaste(samples), topTitles: topSamples.map(({ title }) => mapTitleSummary(title, user.country)) }
 	}
 
 	/** Lists well-known titles that the user has not watched, rated or dismissed. */

@@ -19,28 +19,34 @@ const rankKeys = <Key>(
 	getKeys: (title: TasteSample['title']) => Key[],
 	limit = Infinity
 ): [Key, TasteTotal][] => {
-	const totals = new Map<Key, TasteTotal>()
+	const totals = new Map<Key, TasteTotal & { key: Key }>()
 	for (const { title, rating } of samples) {
 		for (const key of getKeys(title)) {
-			const total = totals.get(key) ?? { weight: 0, titleCount: 0 }
-			total.weight = round(total.weight + (rating === null ? UNRATED_WEIGHT : rating / MAX_STARS), 1)
+			const total = totals.get(key) ?? { key, weight: 0, titleCount: 0 }
+			total.weight += rating === null ? UNRATED_WEIGHT : rating / MAX_STARS
 			total.titleCount += 1
 			totals.set(key, total)
 		}
 	}
-	return [...totals].sort(([, first], [, second]) => second.weight - first.weight).slice(0, limit)
+	return [...totals.values()]
+		.sort((first, second) => second.weight - first.weight)
+		.slice(0, limit)
+		.map(({ key, weight, titleCount }) => [key, { weight: round(weight, 1), titleCount }])
 }
 
-const rankPeople = (samples: TasteSample[], role: 'directors' | 'cast'): TastePerson[] =>
-	rankKeys(samples, title => title[role], TOP_PERSON_COUNT).map(([name, total]) => {
-		const credits = samples.filter(({ title }) => title[role].includes(name))
-		const arabicNames = credits.map(({ title }) => title[`${role}Ar`].at(title[role].indexOf(name)))
-		return { name, nameAr: arabicNames.find(Boolean) ?? '', ...total }
+const rankPeople = (samples: TasteSample[], role: 'directors' | 'cast'): TastePerson[] => {
+	const arabicRole = `${role}Ar` as const
+	return rankKeys(samples, title => title[role], TOP_PERSON_COUNT).map(([name, total]) => {
+		const getArabicName = ({ title }: TasteSample): string =>
+			(title[role].includes(name) && title[arabicRole].at(title[role].indexOf(name))) || ''
+		const sample = samples.find(getArabicName)
+		return { name, nameAr: sample ? getArabicName(sample) : '', ...total }
 	})
+}
 
 const getDecades = ({ year }: TasteSample['title']): number[] => (year === null ? [] : [year - (year % 10)])
 
-export const computeTaste = (samples: TasteSample[]): Taste => {
+export const computeTaste = (samples: TasteSample[]): Omit<Taste, 'topTitles'> => {
 	const ratings = samples.map(sample => sample.rating).filter(rating => rating !== null)
 	return {
 		titleCount: samples.length,

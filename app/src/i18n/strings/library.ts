@@ -84,7 +84,7 @@ export const library = {
 		titleCount_other: '{{count}} titles',
 		sorts: { date: 'Newest', title: 'A to Z' },
 		sortBy: { date: 'A to Z. Sort by date', title: 'Newest first. Sort by title' },
-		onMyServices: 'On my services',
+		onMyServices: 'My services',
 		options: 'Options for {{name}}',
 		remove: 'Remove',
 		removeFrom: {

@@ -1,4 +1,4 @@
-import { createSelector } from '@reduxjs/toolkit'
+import { createSelector, lruMemoize, weakMapMemoize } from '@reduxjs/toolkit'
 import {
 	convertEditToChange,
 	EMPTY_LIBRARY_STATE,
@@ -11,9 +11,10 @@ import {
 } from '@sahra/contract'
 import type { RootState } from '@store'
 import { sumBy } from 'es-toolkit/math'
+import { isEqual } from 'es-toolkit/predicate'
 import { getShardIndex, upsertEntries } from './library.shards'
-import { createIncrementalSorter } from './library.sorting'
-import type { LocalEntry } from './library.types'
+import { createIncrementalSorter, type SortItem } from './library.sorting'
+import type { LocalEntry, Shard } from './library.types'
 
 export type LibrarySort = 'date' | 'title'
 
@@ -44,16 +45,17 @@ const selectOptimisticShards = createSelector(
 	}
 )
 
-const selectEntries = createSelector([selectOptimisticShards], shards => shards.flatMap(shard => Object.values(shard)))
-
 export const selectLibraryEntry = (state: RootState, titleId: string): LocalEntry | undefined =>
 	selectOptimisticShards(state)[getShardIndex(titleId)][titleId]
 
 export const selectLibraryFields = (state: RootState, titleId: string): LibraryState =>
 	selectLibraryEntry(state, titleId) ?? EMPTY_LIBRARY_STATE
 
-export const selectTasteTitleCount = createSelector([selectEntries], entries =>
-	sumBy(entries, entry => Number(entry.watched || entry.rating !== null))
+export const selectTasteTitleCount = createSelector([selectOptimisticShards], shards =>
+	sumBy(
+		shards.flatMap(shard => Object.values(shard)),
+		entry => Number(entry.watched || entry.rating !== null)
+	)
 )
 
 /** Returns an ISO timestamp in UTC, which sorts as text, or an empty string when the date is unknown. */
@@ -73,13 +75,18 @@ export const createTitleIdsSelector = (
 	const sortIds = createIncrementalSorter(
 		sort === 'title' ? (first, second) => collator.compare(first, second) : compareDescending
 	)
-	return createSelector([selectEntries], entries => {
-		const keysById = new Map<string, string>()
-		for (const entry of entries) {
-			if (!entry[list]) continue
-			if (serviceIds && !entry.title.services.some(({ serviceId }) => serviceIds.includes(serviceId))) continue
-			keysById.set(entry.titleId, sort === 'title' ? getTitleName(entry.title, language) : getDateKey(entry, list))
-		}
-		return sortIds(keysById)
-	})
+	const isListed = (entry: LocalEntry): boolean =>
+		Boolean(entry[list]) &&
+		(!serviceIds || entry.title.services.some(({ serviceId }) => serviceIds.includes(serviceId)))
+	const getSortKey = (entry: LocalEntry): string =>
+		sort === 'title' ? getTitleName(entry.title, language) : getDateKey(entry, list)
+
+	// An edit replaces one shard, so only that shard is scanned and compared.
+	const listSortItems = weakMapMemoize((shard: Shard) =>
+		Object.values(shard)
+			.filter(isListed)
+			.map((entry): SortItem => [entry.titleId, getSortKey(entry)])
+	)
+	const sortShardItems = lruMemoize((itemsByShard: SortItem[][]) => sortIds(new Map(itemsByShard.flat())), isEqual)
+	return createSelector([selectOptimisticShards], shards => sortShardItems(shards.map(shard => listSortItems(shard))))
 }

@@ -1,7 +1,7 @@
 /** Above this many new items, one full sort is cheaper than inserting each. */
 const MAX_INSERTION_COUNT = 50
 
-type SortItem = [id: string, key: string]
+export type SortItem = [id: string, key: string]
 type Comparator<Value> = (first: Value, second: Value) => number
 
 const findInsertionIndex = (items: SortItem[], item: SortItem, compareItems: Comparator<SortItem>): number => {
@@ -17,23 +17,21 @@ const findInsertionIndex = (items: SortItem[], item: SortItem, compareItems: Com
 
 /**
  * Returns a function that sorts ids by their keys, and equal keys by descending id. It reuses its previous order,
- * because each Intl.Collator comparison is a native call on Hermes, and returns the same array when nothing changed.
+ * because each Intl.Collator comparison is a native call on Hermes.
  */
 export const createIncrementalSorter = (
 	compareKeys: Comparator<string>
 ): ((keysById: Map<string, string>) => string[]) => {
 	const compareItems: Comparator<SortItem> = (first, second) =>
 		compareKeys(first[1], second[1]) || Number(second[0]) - Number(first[0])
-	let previous = { keysById: new Map<string, string>(), items: [] as SortItem[], ids: [] as string[] }
+	let previous = { keysById: new Map<string, string>(), items: [] as SortItem[] }
 
 	return keysById => {
 		const newItems = [...keysById].filter(([id, key]) => previous.keysById.get(id) !== key)
-		if (newItems.length === 0 && keysById.size === previous.keysById.size) return previous.ids
-
 		let items = previous.items.filter(([id, key]) => keysById.get(id) === key)
 		if (newItems.length > MAX_INSERTION_COUNT) items = [...items, ...newItems].sort(compareItems)
 		else for (const item of newItems) items.splice(findInsertionIndex(items, item, compareItems), 0, item)
-		previous = { keysById, items, ids: items.map(([id]) => id) }
-		return previous.ids
+		previous = { keysById, items }
+		return items.map(([id]) => id)
 	}
 }

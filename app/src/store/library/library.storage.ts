@@ -58,8 +58,10 @@ export class LibraryStorage {
 		return this.services.storage.setMany(rows)
 	}
 
-	deleteShards(): Promise<void> {
-		return this.deleteRows('shard:')
+	/** The checkpoint is deleted first, so that an interruption cannot leave one without its shards. */
+	async deleteEntries(): Promise<void> {
+		await this.deleteRows('checkpoint')
+		await this.deleteRows('shard:')
 	}
 
 	deleteLibrary(): Promise<void> {

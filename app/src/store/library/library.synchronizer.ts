@@ -128,7 +128,7 @@ export class LibrarySynchronizer {
 		const { entries, syncToken, isIncremental } = await this.fetchChanges(getState().library.checkpoint?.syncToken)
 
 		// A full listing omits emptied entries, so it replaces the library instead of updating it.
-		if (!isIncremental) await this.storage.deleteShards()
+		if (!isIncremental) await this.storage.deleteEntries()
 		this.assertRunning()
 		const previousShards = isIncremental ? getState().library.shards : EMPTY_SHARDS
 		const shards = upsertEntries(previousShards, entries)

@@ -19,7 +19,13 @@ const TOGGLES = [
 	{ field: 'notInterested', icon: BanIcon, isFillable: false }
 ] as const
 
-export const LibraryActions: FC<{ title: TitleSummary }> = ({ title }) => {
+interface Props {
+	title: TitleSummary
+	/** Called when an edit shows an undo toast, which a containing sheet would cover. */
+	onToastShown?: () => void
+}
+
+export const LibraryActions: FC<Props> = ({ title, onToastShown }) => {
 	const { t } = useTranslation('library')
 	const name = useFormatter().getTitleName(title)
 	const dispatch = useAppDispatch()
@@ -28,9 +34,14 @@ export const LibraryActions: FC<{ title: TitleSummary }> = ({ title }) => {
 
 	const toggleField = (field: (typeof TOGGLES)[number]['field']): void => {
 		const edit = { title, fields: { [field]: !entry[field] } }
-		if (edit.fields.notInterested) dispatch(editEntryWithToast(edit, t('notInterested.hidden', { name })))
-		else if (edit.fields.watched === false) dispatch(editEntryWithToast(edit, t('removedFrom.watched', { name })))
-		else dispatch(entryEdited(edit))
+		if (edit.fields.notInterested || edit.fields.watched === false) {
+			dispatch(
+				editEntryWithToast(edit, t(field === 'watched' ? 'removedFrom.watched' : 'notInterested.hidden', { name }))
+			)
+			onToastShown?.()
+		} else {
+			dispatch(entryEdited(edit))
+		}
 	}
 
 	return (

@@ -54,7 +54,7 @@ export const LibraryEntryList: FC<Props> = ({ list, titleIds, header, emptyState
 			/>
 			{sheetTitle && (
 				<Sheet title={formatter.getTitleName(sheetTitle)} isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)}>
-					<LibraryActions title={sheetTitle} />
+					<LibraryActions title={sheetTitle} onToastShown={() => setIsSheetOpen(false)} />
 					<Button
 						label={t(`removeFrom.${list}`)}
 						icon={TrashIcon}

@@ -3,9 +3,10 @@ import { TitleRow } from '@components/molecules'
 import { useLibraryEntry } from '@hooks/useLibraryEntry'
 import { useFormatter } from '@i18n'
 import { EllipsisIcon, HeartIcon } from '@icons'
+import { useAppNavigation } from '@navigation'
 import { type LibraryList, LIST_DATE_FIELDS, type TitleSummary } from '@sahra/contract'
 import type { LocalEntry } from '@store/library'
-import { type FC, memo } from 'react'
+import { type FC, memo, useRef } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { StyleSheet } from 'react-native-unistyles'
@@ -48,14 +49,24 @@ const EntrySummary: FC<{ entry: LocalEntry; list: LibraryList }> = ({ entry, lis
 export const LibraryRow = memo<Props>(({ titleId, list, onRemove, onOpenOptions }) => {
 	const { t } = useTranslation('library')
 	const formatter = useFormatter()
+	const navigation = useAppNavigation()
 	const entry = useLibraryEntry(titleId)
+	// The row follows the pointer, so the end of a swipe can also complete a press.
+	const hasSwipedRef = useRef(false)
 	if (!entry) return null
 	const { title } = entry
 
 	return (
-		<SwipeToRemove itemId={titleId} onRemove={() => onRemove(title)}>
+		<SwipeToRemove itemId={titleId} onSwipeStart={() => (hasSwipedRef.current = true)} onRemove={() => onRemove(title)}>
 			<TitleRow
 				title={title}
+				onStartShouldSetResponderCapture={() => {
+					hasSwipedRef.current = false
+					return false
+				}}
+				onPress={() => {
+					if (!hasSwipedRef.current) navigation.push('Title', { titleId })
+				}}
 				accessibilityActions={[{ name: 'remove', label: t(`removeFrom.${list}`) }]}
 				onAccessibilityAction={({ nativeEvent }) => {
 					if (nativeEvent.actionName === 'remove') onRemove(title)

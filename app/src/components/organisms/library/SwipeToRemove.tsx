@@ -12,6 +12,7 @@ const SPRING_CONFIG = { mass: 0.5 }
 interface Props extends PropsWithChildren {
 	/** Identifies the row. The list recycles this component, so a new id resets the swipe. */
 	itemId: string
+	onSwipeStart: () => void
 	onRemove: () => void
 }
 
@@ -30,7 +31,7 @@ const RemoveBackground: FC = () => {
 const renderBackground = (): ReactNode => <RemoveBackground />
 
 /** Calls `onRemove` when the row is swiped toward the start edge. */
-export const SwipeToRemove: FC<Props> = ({ itemId, onRemove, children }) => {
+export const SwipeToRemove: FC<Props> = ({ itemId, onSwipeStart, onRemove, children }) => {
 	const isRightToLeft = useFormatter().direction === 'rtl'
 	const swipeableRef = useRef<SwipeableMethods>(null)
 	useLayoutEffect(() => swipeableRef.current?.reset(), [itemId])
@@ -45,6 +46,7 @@ export const SwipeToRemove: FC<Props> = ({ itemId, onRemove, children }) => {
 				leftThreshold={REMOVE_DISTANCE}
 				rightThreshold={REMOVE_DISTANCE}
 				animationOptions={SPRING_CONFIG}
+				onSwipeableOpenStartDrag={onSwipeStart}
 				onSwipeableOpen={onRemove}>
 				<DirectionView>{children}</DirectionView>
 			</Swipeable>

@@ -1,4 +1,4 @@
-import { Gradient, Logo, Text } from '@components/atoms'
+import { Gradient, Logo, Poster, Text } from '@components/atoms'
 import { useFormatter } from '@i18n'
 import { GENRE_LABELS, type Taste } from '@sahra/contract'
 import { TONE_PALETTES } from '@theme'
@@ -7,6 +7,8 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { StyleSheet } from 'react-native-unistyles'
 import { ToneRadar } from './ToneRadar'
+
+const POSTER_WIDTH = 62
 
 const Statistic: FC<{ label: string; value: string | number }> = ({ label, value }) => (
 	<View accessible style={styles.statistic}>
@@ -30,7 +32,7 @@ export const TasteCard: FC<{ taste: Taste; ref: Ref<View> }> = ({ taste, ref }) 
 	return (
 		// Android can capture a view only when it is not collapsed into its parent.
 		<View ref={ref} collapsable={false} style={styles.card(palette.bottom)}>
-			<Gradient topColor={palette.top} topOpacity={0.3} bottomColor={palette.bottom} />
+			<Gradient topColor={palette.top} topOpacity={0.2} bottomColor={palette.bottom} />
 			<View style={styles.header}>
 				<Text variant='label' color='onImage' style={styles.heading}>
 					{t('cardHeading')}
@@ -48,10 +50,15 @@ export const TasteCard: FC<{ taste: Taste; ref: Ref<View> }> = ({ taste, ref }) 
 					<ToneRadar tones={taste.tones} palette={palette} />
 				</>
 			)}
+			<View style={styles.posters}>
+				{taste.topTitles.map(title => (
+					<Poster key={title.id} title={title} width={POSTER_WIDTH} />
+				))}
+			</View>
 			<View style={styles.statistics}>
 				<Statistic label={t('stats.titles')} value={taste.titleCount} />
 				{topGenre && <Statistic label={t('stats.topGenre')} value={formatter.selectText(GENRE_LABELS[topGenre])} />}
-				{taste.meanRating !== null && <Statistic label={t('stats.meanRating')} value={taste.meanRating} />}
+				{taste.meanRating !== null && <Statistic label={t('stats.meanRating')} value={taste.meanRating.toFixed(1)} />}
 			</View>
 		</View>
 	)
@@ -68,6 +75,7 @@ const styles = StyleSheet.create(theme => ({
 	header: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingHorizontal: theme.space.lg },
 	heading: { flex: 1 },
 	persona: { paddingHorizontal: theme.space.md },
+	posters: { flexDirection: 'row', justifyContent: 'center', gap: theme.space.sm },
 	statistics: { flexDirection: 'row', flexWrap: 'wrap', gap: theme.space.sm, paddingHorizontal: theme.space.md },
-	statistic: { flexGrow: 1, minWidth: 80 }
+	statistic: { flexGrow: 1, minWidth: '30%' }
 }))
