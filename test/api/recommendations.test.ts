@@ -53,6 +53,16 @@ describe('Home', () => {
 		expect(listSlateIds(await getSlate(client))).not.toContain(titleId)
 	})
 
+	test('restores a title whose watched mark is removed', async () => {
+		const client = await server.createClient()
+		await rateCairoStation(client)
+		const expected = await getSlate(client)
+		await editEntry(client, expected.forYou[0].id, { watched: true })
+		await getSlate(client)
+		await editEntry(client, expected.forYou[0].id, { watched: false })
+		expect(await getSlate(client)).toEqual(expected)
+	})
+
 	test('keeps a title that is added to the watchlist', async () => {
 		const client = await server.createClient()
 		const expected = listSlateIds(await getSlate(client))

@@ -75,6 +75,13 @@ describe('taste match', () => {
 		expect(scores[2]).toBeGreaterThan(scores[1])
 	})
 
+	test('follows a corrected credit', () => {
+		const recommender = createRecommender([{ directors: ['Chahine'] }, { directors: ['Chahine'] }])
+		const previous = recommender.titles[1]
+		recommender.applyChanges([{ previous, current: { ...previous, directors: ['Labaki'] } }])
+		expect(computeScores(recommender, likesFirstTitle)[1]).toBeCloseTo(NEUTRAL_SCORE, 5)
+	})
+
 	test('favours what other viewers enjoyed over what they rated low', () => {
 		const sequence = createSequence([
 			[0, 5],

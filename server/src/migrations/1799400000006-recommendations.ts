@@ -28,13 +28,12 @@ export class Recommendations1799400000006 implements MigrationInterface {
 
 			-- Library entries as ranking and training read them. A favourite, a like or a watch implies a rating.
 			CREATE VIEW taste_signals AS
-				SELECT user_id, title_id, not_interested, watched OR rating IS NOT NULL AS is_seen,
+				SELECT user_id, title_id, version, not_interested, watched OR rating IS NOT NULL AS is_seen,
 					coalesce(rating, CASE
 						WHEN not_interested THEN NULL WHEN favourite THEN 5 WHEN liked THEN 4.5 WHEN watched THEN 3::real
 					END) AS rating,
 					coalesce(rated_at, greatest(watched_at, liked_at)) AS occurred_at
-				FROM library_entries
-				WHERE watched OR rating IS NOT NULL OR liked OR favourite OR not_interested;
+				FROM library_entries;
 
 			-- At most one row, which each training replaces.
 			CREATE TABLE taste_models (

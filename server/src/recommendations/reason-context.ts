@@ -6,6 +6,8 @@ import type { Recommender } from './ranking/recommender.ts'
 import type { Viewer } from './ranking/viewer.ts'
 
 const TOP_GENRE_COUNT = 3
+/** People and genres are cited only from this many of the most liked and of the latest titles. */
+const LEADING_SEED_COUNT = 20
 /** Below this collaborative score, no watched title is a substantial cause of the recommendation. */
 const MIN_SIMILAR_SCORE = 0.25
 
@@ -30,14 +32,14 @@ export const createReasonContext = (
 	criticsById: ReasonContext['criticsById']
 ): ReasonContext => {
 	const seenTitlesByDirector = new Map<string, CatalogueTitle>()
-	const seenIndexes = new Set<number>()
 	const seenActors = new Set<string>()
 	const weightsByGenre = new Map<Genre, number>()
-	for (const { titleIndex, weight, isSeen } of [...viewer.lovedSeeds, ...viewer.recentSeeds].toReversed()) {
+	const seeds = [...viewer.lovedSeeds, ...viewer.recentSeeds]
+	const leadingSeeds = [viewer.lovedSeeds, viewer.recentSeeds].flatMap(list => list.slice(0, LEADING_SEED_COUNT))
+	for (const { titleIndex, weight, isSeen } of leadingSeeds.reverse()) {
 		const title = recommender.titles[titleIndex]
 		for (const genre of title.genres) weightsByGenre.set(genre, (weightsByGenre.get(genre) ?? 0) + weight)
 		if (!isSeen) continue
-		seenIndexes.add(titleIndex)
 		for (const director of title.directors) seenTitlesByDirector.set(director, title)
 		for (const actor of title.cast.slice(0, LEAD_ACTOR_COUNT)) seenActors.add(actor)
 	}
@@ -50,9 +52,9 @@ export const createReasonContext = (
 		seenActors,
 		topGenres: rankedGenres.slice(0, TOP_GENRE_COUNT).map(([genre]) => genre),
 		findSimilarSeenTitle: ({ index }) => {
-			const seedIndex = collaborative.mainSeedIndexes[index]
-			const isCause = collaborative.scores[index] >= MIN_SIMILAR_SCORE && seenIndexes.has(seedIndex)
-			return isCause ? recommender.titles[seedIndex] : undefined
+			if (collaborative.scores.values[index] < MIN_SIMILAR_SCORE) return undefined
+			const seed = seeds.find(({ titleIndex }) => titleIndex === collaborative.mainSeedIndexes[index])
+			return seed?.isSeen ? recommender.titles[seed.titleIndex] : undefined
 		},
 		isPopular: ({ index }) => recommender.collaborative.isPopular(index)
 	}

@@ -1,5 +1,5 @@
 import type { LocalizedText, Reason } from '@sahra/contract'
-import { maxBy, minBy } from 'es-toolkit/array'
+import { maxBy } from 'es-toolkit/array'
 import type { CatalogueTitle } from '../catalogue/catalogue.types.ts'
 import { findNewOffer } from './new-offer.ts'
 import { LEAD_ACTOR_COUNT } from './ranking/feature-index.ts'
@@ -20,6 +20,12 @@ interface ReasonRule {
 	findReason: (title: CatalogueTitle, context: ReasonContext) => Reason | undefined
 }
 type ReasonFinder = ReasonRule['findReason']
+
+/** A rule and its current cost in one row. */
+interface ReasonOption {
+	findReason: ReasonFinder
+	cost: number
+}
 
 const getTitleNames = (title: CatalogueTitle): LocalizedText => ({ ar: title.titleAr, en: title.titleEn })
 
@@ -89,15 +95,21 @@ export const selectReasons = (
 	context: ReasonContext,
 	preferredKind?: Reason['kind']
 ): Reason[] => {
-	const reasons: Reason[] = []
-	const getCost = ({ kind, baseCost }: ReasonRule): number =>
-		(kind === preferredKind ? PREFERRED_KIND_COST : baseCost) +
-		REPEAT_COST * reasons.filter(reason => reason.kind === kind).length +
-		(reasons.at(-1)?.kind === kind ? ADJACENT_REPEAT_COST : 0)
+	const options = REASON_RULES.map(({ kind, baseCost, findReason }) => ({
+		findReason,
+		cost: kind === preferredKind ? PREFERRED_KIND_COST : baseCost
+	}))
+	let previousOption: ReasonOption | undefined
+	const getCost = (option: ReasonOption): number => option.cost + (option === previousOption ? ADJACENT_REPEAT_COST : 0)
 
-	for (const title of titles) {
-		const applicableRules = REASON_RULES.filter(rule => rule.findReason(title, context))
-		reasons.push(minBy(applicableRules, getCost)?.findReason(title, context) ?? { kind: 'discover' })
-	}
-	return reasons
+	return titles.map(title => {
+		for (const option of options.toSorted((left, right) => getCost(left) - getCost(right))) {
+			const reason = option.findReason(title, context)
+			if (!reason) continue
+			option.cost += REPEAT_COST
+			previousOption = option
+			return reason
+		}
+		return { kind: 'discover' }
+	})
 }

@@ -18,7 +18,9 @@ const mapRow = (
 	preferredKind?: Reason['kind']
 ): RecommendedTitle[] => {
 	const reasons = selectReasons(titles, context, preferredKind)
-	return titles.map((title, position) => ({ ...mapTitle(title, context.viewer.country), reason: reasons[position] }))
+	return titles.map((title, position) =>
+		Object.assign(mapTitle(title, context.viewer.country), { reason: reasons[position] })
+	)
 }
 
 @Injectable()

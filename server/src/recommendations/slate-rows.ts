@@ -31,7 +31,8 @@ export const selectTopPicks = (ranking: Ranking, count: number): number[] => {
 	const streamingMask = createFlagMask([ranking.viewer.country])
 	const preferred = selectTopTitles(ranking, {
 		count,
-		isEligible: index => ranking.columns.hasFlags(index, streamingMask) || ranking.collaborative.scores[index] > 0
+		isEligible: index =>
+			ranking.columns.hasFlags(index, streamingMask) || ranking.collaborative.scores.values[index] > 0
 	}).map(({ index }) => index)
 	const others = selectTopTitles(ranking, {
 		count: count - preferred.length,

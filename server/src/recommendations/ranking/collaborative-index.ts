@@ -20,10 +20,8 @@ export interface IndexedModel extends TasteModel {
 }
 
 export interface CollaborativeScores {
-	/** The neighbours of the viewer's seeds. Every other title scores 0. */
-	titleIndexes: Int32Array
-	/** By title index, from 0 to 1. */
-	scores: Float32Array
+	/** By title index, from 0 to 1. Only neighbours of the viewer's seeds score above 0. */
+	scores: SparseAccumulator
 	/** For each title with a score, the title index of the seed that contributes most to it. */
 	mainSeedIndexes: Int32Array
 }
@@ -84,8 +82,7 @@ export class CollaborativeIndex {
 		this.addTrends(lastLikedDay)
 		// Penalties come after scaling, so that they cannot raise another title's score.
 		for (const seed of dislikedSeeds) this.penalizeNeighbours(seed)
-		const { sums, mainSeedIndexes } = this.totals
-		return { titleIndexes: sums.listIndexes(), scores: sums.values, mainSeedIndexes }
+		return { scores: this.totals.sums, mainSeedIndexes: this.totals.mainSeedIndexes }
 	}
 
 	private getRow(titleIndex: number): number {

@@ -70,7 +70,7 @@ export class CriticIndex {
 
 	/** The result is backed by shared buffers and is valid until the next call. */
 	computeFollowedMeans(criticIds: string[]): FollowedMeans {
-		this.scoreSums = ensureLength(this.scoreSums, this.scoreCounts.length).fill(0)
+		this.scoreSums = ensureLength(this.scoreSums, this.scoreCounts.length)
 		const { scoreSums, weightSums } = this
 		weightSums.reset(this.scoreCounts.length)
 		for (const criticId of criticIds) {
@@ -78,8 +78,10 @@ export class CriticIndex {
 			if (!entry) continue
 			const { titleIndexes, scores, weights } = (entry.packed ??= packScores(entry))
 			for (let position = 0; position < titleIndexes.length; position++) {
-				weightSums.add(titleIndexes[position], weights[position])
-				scoreSums[titleIndexes[position]] += scores[position] * weights[position]
+				const index = titleIndexes[position]
+				if (weightSums.values[index] === 0) scoreSums[index] = 0
+				weightSums.add(index, weights[position])
+				scoreSums[index] += scores[position] * weights[position]
 			}
 		}
 		return { titleIndexes: weightSums.listIndexes(), getMean: index => scoreSums[index] / weightSums.values[index] }

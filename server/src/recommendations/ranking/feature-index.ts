@@ -21,28 +21,40 @@ export const LEAD_ACTOR_COUNT = 4
 const listPeriods = ({ year }: CatalogueTitle): number[] =>
 	year ? [-1, 0, 1].map(offset => Math.floor(year / 2) + offset) : []
 
-const FEATURE_GROUPS: FeatureGroup[] = [
+/** Most titles share some of these values with a profile, so they are scored on demand, one title at a time. */
+const CONTENT_GROUPS: FeatureGroup[] = [
 	{ weight: 0.18, seedList: 'recent', slotCount: 5, listValues: title => title.genres },
 	{ weight: 0.04, seedList: 'recent', slotCount: 3, listValues: title => title.tone },
 	{ weight: 0.11, seedList: 'recent', slotCount: 3, listValues: listPeriods },
 	{ weight: 0.06, seedList: 'recent', slotCount: 1, listValues: title => compact([title.originalLanguage]) },
-	{ weight: 0.11, seedList: 'newestRelease', slotCount: 3, listValues: listPeriods },
+	{ weight: 0.11, seedList: 'newestRelease', slotCount: 3, listValues: listPeriods }
+]
+/** Few titles share a person with a profile, so all of them are scored at once through an inverted index. */
+const PEOPLE_GROUPS: FeatureGroup[] = [
 	{ weight: 0.29, seedList: 'loved', slotCount: 2, listValues: title => title.directors },
 	{ weight: 0.21, seedList: 'loved', slotCount: LEAD_ACTOR_COUNT, listValues: title => title.cast }
 ]
+const FEATURE_GROUPS = [...CONTENT_GROUPS, ...PEOPLE_GROUPS]
+const CONTENT_SLOT_COUNT = sumBy(CONTENT_GROUPS, group => group.slotCount)
 const SLOTS_PER_TITLE = sumBy(FEATURE_GROUPS, group => group.slotCount)
 
+/**
+ * A title's content score plus its people score is the weighted mean, from 0 to 1, of its cosine similarity to the
+ * profile in each feature group.
+ */
 export interface Affinity {
-	/** Returns the weighted mean, from 0 to 1, of the title's cosine similarity to the profile in each feature group. */
-	getScore: (titleIndex: number) => number
-	/** No title scores higher. */
-	upperBound: number
+	getContentScore: (titleIndex: number) => number
+	/** No title has a higher content score. */
+	maxContentScore: number
+	/** By title index. */
+	peopleScores: SparseAccumulator
 }
 
 /** The genres, tones, period, language and people of every title, in a fixed number of slots per title. */
 export class FeatureIndex {
 	private readonly groups = FEATURE_GROUPS.map((group, groupIndex) => ({
 		...group,
+		isPeopleGroup: PEOPLE_GROUPS.includes(group),
 		firstSlot: sumBy(FEATURE_GROUPS.slice(0, groupIndex), ({ slotCount }) => slotCount),
 		featureIdsByValue: new Map<string | number, number>()
 	}))
@@ -52,51 +64,72 @@ export class FeatureIndex {
 	/** The slots of one group form a unit vector. */
 	private slotValues = new Float32Array(0)
 	private years = new Int32Array(0)
+	/** By feature id. Only people have an element. */
+	private readonly creditedTitleIndexes: (number[] | undefined)[] = []
 	private readonly groupSums = new SparseAccumulator()
-	private readonly profile = new SparseAccumulator()
+	private readonly contentProfile = new SparseAccumulator()
+	private readonly peopleScores = new SparseAccumulator()
 
 	setTitle(title: CatalogueTitle): void {
-		this.years = ensureLength(this.years, title.index + 1)
-		this.years[title.index] = title.year ?? 0
+		const { creditedTitleIndexes } = this
 		const start = title.index * SLOTS_PER_TITLE
 		const end = start + SLOTS_PER_TITLE
+		for (const personId of this.slotFeatureIds.subarray(start + CONTENT_SLOT_COUNT, end))
+			creditedTitleIndexes[personId] = creditedTitleIndexes[personId]?.filter(index => index !== title.index)
 		this.slotFeatureIds = ensureLength(this.slotFeatureIds, end).fill(0, start, end)
 		this.slotValues = ensureLength(this.slotValues, end).fill(0, start, end)
-		for (const { listValues, slotCount, firstSlot, featureIdsByValue } of this.groups) {
+		this.years = ensureLength(this.years, title.index + 1)
+		this.years[title.index] = title.year ?? 0
+
+		for (const { listValues, slotCount, firstSlot, featureIdsByValue, isPeopleGroup } of this.groups) {
 			const values = [...new Set(listValues(title))].slice(0, slotCount)
 			for (const [position, value] of values.entries()) {
 				const featureId = featureIdsByValue.get(value) ?? this.featureCount++
 				featureIdsByValue.set(value, featureId)
 				this.slotFeatureIds[start + firstSlot + position] = featureId
 				this.slotValues[start + firstSlot + position] = 1 / Math.sqrt(values.length)
+				// concat allocates no spare capacity, which push would add to each of these many short arrays.
+				if (isPeopleGroup) creditedTitleIndexes[featureId] = (creditedTitleIndexes[featureId] ?? []).concat(title.index)
 			}
 		}
 	}
 
 	/** Builds the taste profile. The result is backed by shared buffers and is valid until the next call. */
 	computeAffinity({ recentSeeds, lovedSeeds }: ViewerTaste): Affinity {
+		const { slotFeatureIds, slotValues, groupSums, contentProfile, peopleScores } = this
 		const newestSeed = maxBy([...recentSeeds, ...lovedSeeds], seed => this.years[seed.titleIndex])
 		const seedLists = { recent: recentSeeds, loved: lovedSeeds, newestRelease: compact([newestSeed]) }
-		const { slotFeatureIds, slotValues, groupSums, profile } = this
-		profile.reset(this.featureCount)
-		let upperBound = 0
-		for (const { weight, seedList, slotCount, firstSlot } of this.groups) {
+		contentProfile.reset(this.featureCount)
+		peopleScores.reset(this.years.length)
+
+		let maxContentScore = 0
+		for (const { weight, seedList, slotCount, firstSlot, isPeopleGroup } of this.groups) {
 			this.sumGroupFeatures(seedLists[seedList], firstSlot, slotCount)
 			let squaredNorm = 0
 			for (const featureId of groupSums.listIndexes()) squaredNorm += groupSums.values[featureId] ** 2
 			if (squaredNorm === 0) continue
 			const scale = weight / Math.sqrt(squaredNorm)
-			for (const featureId of groupSums.listIndexes()) profile.add(featureId, groupSums.values[featureId] * scale)
-			upperBound += Math.min(weight, groupSums.getMaximum() * scale * Math.sqrt(slotCount))
+			for (const featureId of groupSums.listIndexes()) {
+				if (isPeopleGroup) this.addCredits(featureId, firstSlot, groupSums.values[featureId] * scale)
+				else contentProfile.add(featureId, groupSums.values[featureId] * scale)
+			}
+			if (!isPeopleGroup) maxContentScore += Math.min(weight, groupSums.getMaximum() * scale * Math.sqrt(slotCount))
 		}
 
-		const getScore = (titleIndex: number): number => {
+		const profileValues = contentProfile.values
+		const getContentScore = (titleIndex: number): number => {
+			const start = titleIndex * SLOTS_PER_TITLE
 			let score = 0
-			for (let slot = titleIndex * SLOTS_PER_TITLE; slot < (titleIndex + 1) * SLOTS_PER_TITLE; slot++)
-				score += slotValues[slot] * profile.values[slotFeatureIds[slot]]
+			for (let slot = start; slot < start + CONTENT_SLOT_COUNT; slot++)
+				score += slotValues[slot] * profileValues[slotFeatureIds[slot]]
 			return score
 		}
-		return { getScore, upperBound }
+		return { getContentScore, maxContentScore, peopleScores }
+	}
+
+	private addCredits(personId: number, firstSlot: number, weight: number): void {
+		for (const titleIndex of this.creditedTitleIndexes[personId] ?? [])
+			this.peopleScores.add(titleIndex, weight * this.slotValues[titleIndex * SLOTS_PER_TITLE + firstSlot])
 	}
 
 	private sumGroupFeatures(seeds: TasteSeed[], firstSlot: number, slotCount: number): void {

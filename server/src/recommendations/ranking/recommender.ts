@@ -60,13 +60,13 @@ export class Recommender {
 		}
 
 		const collaborative = this.collaborative.computeScores(viewer, this.titles.length)
-		for (const index of collaborative.titleIndexes)
-			partialScores[index] += weights.taste * TASTE_SHARES.collaborative * collaborative.scores[index]
-
-		for (const index of viewer.excludedIndexes) partialScores[index] = -Infinity
+		collaborative.scores.addTo(partialScores, weights.taste * TASTE_SHARES.collaborative)
 
 		const affinity = this.features.computeAffinity(viewer)
 		const affinityWeight = weights.taste * TASTE_SHARES.affinity
+		affinity.peopleScores.addTo(partialScores, affinityWeight)
+
+		for (const index of viewer.excludedIndexes) partialScores[index] = -Infinity
 		return { viewer, columns, followedMeans, collaborative, partialScores, affinity, affinityWeight }
 	}
 

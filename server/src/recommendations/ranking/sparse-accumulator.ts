@@ -21,9 +21,17 @@ export class SparseAccumulator {
 		this.values[index] += amount
 	}
 
+	/** Adds this vector, multiplied by `factor`, to `target`. */
+	addTo(target: Float32Array, factor: number): void {
+		const { indexes, values, indexCount } = this
+		for (let position = 0; position < indexCount; position++)
+			target[indexes[position]] += factor * values[indexes[position]]
+	}
+
 	getMaximum(): number {
 		let maximum = 0
-		for (const index of this.listIndexes()) if (this.values[index] > maximum) maximum = this.values[index]
+		for (let position = 0; position < this.indexCount; position++)
+			maximum = Math.max(maximum, this.values[this.indexes[position]])
 		return maximum
 	}
 

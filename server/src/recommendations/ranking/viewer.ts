@@ -40,6 +40,8 @@ export interface Viewer extends ViewerTaste {
 }
 
 const MAX_SEED_COUNT = 50
+/** Loved seeds are chosen among this many of the latest liked titles. */
+const MAX_LOVED_AGE = 300
 
 // `age` is the number of titles that the user has liked since the entry.
 const getShortTermDecay = (age: number): number => 1 / (1 + age / 9) ** 2
@@ -60,6 +62,7 @@ export const createViewerTaste = (history: HistoryEntry[], lastLikedDay: number 
 	for (const { titleIndex, rating, isSeen } of history) {
 		if (rating === null) continue
 		const age = lovedSeeds.length
+		if (age === MAX_LOVED_AGE) break
 		const isLiked = rating >= MIN_LIKED_RATING
 		if (isLiked) lovedSeeds.push({ titleIndex, isSeen, weight: getLongTermDecay(age) * getLoveStrength(rating) })
 		if (age >= MAX_SEED_COUNT) continue
