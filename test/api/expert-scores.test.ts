@@ -1,6 +1,7 @@
 import { countCharacters, titleDetailSchema } from '@sahra/contract'
 import fc from 'fast-check'
 import { describe, expect, test } from 'vitest'
+import { JobsService } from '../../server/src/jobs/jobs.service.ts'
 import { createExpertFixtures } from '../support/experts.ts'
 import { startTestServer } from '../support/test-server.ts'
 
@@ -39,6 +40,13 @@ describe('app rating', () => {
 		const { title, expert } = await createBlendedTitle()
 		await setVerified(expert, false)
 		expect((await getTitle(title)).appRating).toBe(6)
+	})
+
+	test('drops the score when the subscription expires', async () => {
+		const { title, expert } = await createBlendedTitle()
+		await server.dataSource.query(`UPDATE users SET tier_expires_at = '2020-01-01' WHERE id = $1`, [expert.user.id])
+		await server.app.get(JobsService).enqueueJob('check-subscriptions')
+		await expect.poll(async () => (await getTitle(title)).appRating, { timeout: 20_000 }).toBe(6)
 	})
 
 	test('drops a deleted score', async () => {

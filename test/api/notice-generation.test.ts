@@ -46,7 +46,7 @@ describe('streaming alerts', () => {
 				kind: 'streaming',
 				titleId: title.id,
 				heading: { ar: 'وجدة', en: 'Wadjda' },
-				body: { ar: 'من قائمتك، ووصل إلى نتفليكس.', en: 'From your watchlist, now on Netflix.' }
+				body: { ar: 'من قائمتك، ومتاح الآن على نتفليكس.', en: 'From your watchlist, now on Netflix.' }
 			}
 		])
 	})

@@ -1,4 +1,5 @@
 import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest'
+import { CatalogueStore } from '../../server/src/catalogue/catalogue.store.ts'
 import { MailSender } from '../../server/src/mail/mail-sender.ts'
 import { DigestGenerator } from '../../server/src/notifications/digest/digest-generator.ts'
 import { DigestMailer, MAIL_RETRY_DELAY_MS } from '../../server/src/notifications/digest/digest-mailer.ts'
@@ -21,6 +22,11 @@ afterEach(() => server.dataSource.query('DELETE FROM users'))
 
 const listMails = client => server.inbox.listMessages(client.user.email)
 const sendDueMails = () => server.app.get(DigestMailer).sendDueMails()
+
+async function removeOtherTitles() {
+	await server.dataSource.query('UPDATE titles SET removed_at = now() WHERE id <> $1', [title.id])
+	await server.app.get(CatalogueStore).applyChanges()
+}
 
 async function runDigestJobs(time = THURSDAY) {
 	server.clock.setTime(time)
@@ -72,6 +78,18 @@ describe('the weekly digest', () => {
 		expect(listMails(client)).toHaveLength(2)
 	})
 
+	test('leads with a title that last week’s digest did not contain', async ({ onTestFinished }) => {
+		const client = await createSubscriber()
+		for (let index = 0; index < 5; index++)
+			await server.fixtures.createOffer({ titleId: (await server.fixtures.createTitle()).id })
+		onTestFinished(removeOtherTitles)
+		await runDigestJobs()
+		await runDigestJobs(NEXT_THURSDAY)
+		const [thisWeek, lastWeek] = await listNotices(client)
+		const { body } = await (await server.createSession(client.user.id)).get(`/notices/${lastWeek.id}`)
+		expect(body.titles.map(({ id }) => id)).not.toContain(thisWeek.titles[0].id)
+	})
+
 	test('is not sent to a Free user', async () => {
 		const client = await server.createClient()
 		await runDigestJobs()
@@ -118,7 +136,10 @@ describe('unsubscribing', () => {
 		)
 	})
 
-	test.for([URLSearchParams, FormData])('by a POST of $name stops the digest', async BodyType => {
+	test.for([
+		['URL-encoded', URLSearchParams],
+		['multipart', FormData]
+	])('by a %s POST stops the digest', async ([, BodyType]) => {
 		const { client, path } = await receiveDigest()
 		const body = new BodyType()
 		body.set('List-Unsubscribe', 'One-Click')

@@ -30,7 +30,12 @@ export default [
 	{ name: 'expert-reader-menu', path: titlePath, act: openMenu },
 	{ name: 'expert-profile', login: 'pro', path: async ({ server }) => `/critic/${await findExpertCriticId(server)}` },
 	{ name: 'expert-score', login: 'expert', path: scorePath },
-	{ name: 'expert-score-invalid', user: NEW_EXPERT, path: scorePath, act: context => pressButton(context, 'experts:score.submit') },
+	{
+		name: 'expert-score-invalid',
+		user: NEW_EXPERT,
+		path: scorePath,
+		act: context => pressButton(context, 'experts:score.submit')
+	},
 	{ name: 'expert-score-locked', path: scorePath },
 	{ name: 'expert-settings', user: NEW_EXPERT, path: '/settings/expert' },
 	{

@@ -54,7 +54,7 @@ const composeStreamingBody = (title: TitleSummary, serviceIds: string[]): Locali
 			services.map(service => getServiceLabel(service, language)).join(LIST_SEPARATOR[language]) ||
 			ANY_SERVICE[language]
 	)
-	return { ar: `من قائمتك، ووصل إلى ${labels.ar}.`, en: `From your watchlist, now on ${labels.en}.` }
+	return { ar: `من قائمتك، ومتاح الآن على ${labels.ar}.`, en: `From your watchlist, now on ${labels.en}.` }
 }
 
 /** `titles` must not be empty. */

@@ -15,8 +15,9 @@ export const experts = {
 		},
 		score: {
 			title: 'درجة الخبير',
-			add: 'أضف درجتك كخبير',
+			add: 'أضف درجتك',
 			label: 'درجتك',
+			unset: '؟',
 			hint: 'اسحب لتختار درجتك',
 			required: 'اختر درجة أولًا.',
 			increase: 'زِد نصف درجة',
@@ -103,6 +104,7 @@ export const experts = {
 			title: 'Expert Score',
 			add: 'Add your Expert score',
 			label: 'Your score',
+			unset: '?',
 			hint: 'Slide to choose your score',
 			required: 'Choose a score first.',
 			increase: 'Up half a point',

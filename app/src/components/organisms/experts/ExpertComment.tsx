@@ -1,20 +1,22 @@
 import { Tag, Text } from '@components/atoms'
 import { Banner } from '@components/molecules'
-import { isolateText, useFormatter } from '@i18n'
+import { useFormatter } from '@i18n'
 import { EyeOffIcon, PinIcon } from '@icons'
 import type { Review } from '@sahra/contract'
 import type { FC } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { StyleSheet } from 'react-native-unistyles'
+import { detectTextDirection } from './textDirection'
+
+const removeBlankLines = (text: string): string => text.replace(/\n\s+/g, '\n')
 
 export const ExpertComment: FC<NonNullable<Review['expertScore']>> = ({ comment, pinned, isHidden }) => {
 	const { t } = useTranslation('experts')
-	const { language } = useFormatter()
+	const { direction } = useFormatter()
 	if (comment === '') return null
 
-	// Blank lines are dropped, and each paragraph is isolated separately because a line break ends a bidi isolate.
-	const paragraphs = comment.split(/\s*\n\s*/).map(paragraph => isolateText(paragraph, language))
+	const writingDirection = detectTextDirection(comment) ?? direction
 	return (
 		<View style={styles.comment}>
 			{pinned && (
@@ -22,7 +24,9 @@ export const ExpertComment: FC<NonNullable<Review['expertScore']>> = ({ comment,
 					<Tag label={t('pinned')} icon={PinIcon} />
 				</View>
 			)}
-			<Text>{paragraphs.join('\n')}</Text>
+			<Text align={writingDirection === direction ? 'start' : 'end'} style={{ writingDirection }}>
+				{removeBlankLines(comment)}
+			</Text>
 			{isHidden && <Banner icon={EyeOffIcon} message={t('hiddenByEditors')} />}
 		</View>
 	)

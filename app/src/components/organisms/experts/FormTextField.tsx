@@ -5,6 +5,7 @@ import { type Control, type FieldPath, type FieldValues, useController } from 'r
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { StyleSheet } from 'react-native-unistyles'
+import { detectTextDirection } from './textDirection'
 
 interface Props<Values extends FieldValues, Output> extends ComponentProps<typeof TextField> {
 	control: Control<Values, unknown, Output>
@@ -33,6 +34,7 @@ export const FormTextField = <Values extends FieldValues, Output>({
 	return (
 		<View style={styles.field}>
 			<TextField
+				direction={detectTextDirection(value)}
 				{...props}
 				ref={field.ref}
 				value={value}

@@ -4,6 +4,7 @@ import { useFormatter } from '@i18n'
 import { BanIcon, FlagIcon } from '@icons'
 import { REPORT_REASONS, type ReportReason, type Review } from '@sahra/contract'
 import { useAppDispatch } from '@store'
+import { useSetFollowedMutation } from '@store/critics'
 import { useReportCommentMutation, useSetExpertBlockedMutation } from '@store/experts'
 import { toastShown } from '@store/ui'
 import { type FC, useState } from 'react'
@@ -16,6 +17,7 @@ export const ReaderActions: FC<{ review: Review; onClose: () => void }> = ({ rev
 	const name = useFormatter().getCriticName(review.critic)
 	const [reportComment] = useReportCommentMutation()
 	const [setBlocked] = useSetExpertBlockedMutation()
+	const [setFollowed] = useSetFollowedMutation()
 	const [isChoosingReason, setIsChoosingReason] = useState(false)
 
 	const sendReport = async (reason: ReportReason): Promise<void> => {
@@ -26,7 +28,10 @@ export const ReaderActions: FC<{ review: Review; onClose: () => void }> = ({ rev
 	const blockExpert = async (): Promise<void> => {
 		onClose()
 		const { error } = await setBlocked({ criticId: review.criticId, isBlocked: true })
-		if (!error) dispatch(toastShown({ message: t('menu.blocked') }))
+		if (error) return
+		dispatch(toastShown({ message: t('menu.blocked') }))
+		// The server has already unfollowed. This updates the device's follow override, which FollowButton prefers.
+		if (review.followed) await setFollowed({ criticId: review.criticId, followed: false })
 	}
 
 	if (isChoosingReason) {

@@ -36,11 +36,11 @@ export const ScoreControl: FC<Props> = ({ score, isInvalid, onChange }) => {
 				<View style={styles.readout(score === null ? 'surfaceStrong' : getScoreColor(score))}>
 					<Text
 						variant='display'
-						color={score === null ? 'text' : 'onImage'}
+						color={score === null ? 'textMuted' : 'onImage'}
 						align='center'
 						allowFontScaling={false}
 						style={styles.numeral}>
-						{score ?? '–'}
+						{score ?? t('score.unset')}
 					</Text>
 				</View>
 				<IconButton

@@ -5,7 +5,7 @@ import type { FC } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Pressable, View } from 'react-native'
 import { Switch } from 'react-native-paper'
-import { StyleSheet } from 'react-native-unistyles'
+import { StyleSheet, useUnistyles } from 'react-native-unistyles'
 import { NOTICE_ICONS } from './noticeIcons'
 
 interface Props {
@@ -18,6 +18,7 @@ interface Props {
 
 export const NotificationToggle: FC<Props> = ({ kind, isLocked, ...switchProps }) => {
 	const { t } = useTranslation('notifications')
+	const { colors } = useUnistyles().theme
 	const label = t(`kinds.${kind}.label`)
 	const { value, disabled, onValueChange } = switchProps
 
@@ -38,7 +39,7 @@ export const NotificationToggle: FC<Props> = ({ kind, isLocked, ...switchProps }
 					</Text>
 				</View>
 			</Pressable>
-			<Switch aria-label={label} {...switchProps} />
+			<Switch aria-label={label} color={disabled ? colors.grey : colors.accent} {...switchProps} />
 		</View>
 	)
 }
