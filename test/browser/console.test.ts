@@ -37,6 +37,12 @@ async function openReviewForm(page) {
 	await expect(page.getByRole('combobox', { name: 'Critic' })).toBeFocused()
 }
 
+/** Presses `key` once the searches for the typed critic and title have completed. */
+async function submitReview(page, key) {
+	for (const name of ['Critic', 'Title']) await expect(page.getByRole('combobox', { name })).not.toHaveValue('')
+	await page.keyboard.press(key)
+}
+
 test('from an empty database, an editor fills Sahra and a viewer reads the review and plays a journey', async () => {
 	const numbers = [1, 2, 3, 4, 5, 6, 7, 8]
 	await setEditorRole(server.dataSource, 'grant', 'first@example.com')
@@ -62,8 +68,9 @@ test('from an empty database, an editor fills Sahra and a viewer reads the revie
 		'laugh 3',
 		'9',
 		'ضحك حتى آخر مشهد',
-		'Funny to the last scene\n'
+		'Funny to the last scene'
 	])
+	await submitReview(page, 'Enter')
 	await page.getByRole('cell', { name: 'Funny to the last scene' }).waitFor()
 
 	const viewer = await browser.openApp({ client: await server.createClient(), path: '/feed' })
@@ -106,9 +113,10 @@ test('Ctrl+Enter starts another review from the same video with its own start ti
 	const { page } = await openConsole({ editor })
 	await openReviewForm(page)
 	await typeFields(page, ['dou', 'https://video.example/3?t=30', 'wadj', '8', 'الأول', 'The first of two'])
-	await page.keyboard.press('Control+Enter')
+	await submitReview(page, 'Control+Enter')
 	await expect(page.getByRole('combobox', { name: 'Title' })).toBeFocused()
-	await typeFields(page, ['thee', '7', 'الثاني', 'The second of two', '12:30\n'])
+	await typeFields(page, ['thee', '7', 'الثاني', 'The second of two', '12:30'])
+	await submitReview(page, 'Enter')
 	await page.getByRole('cell', { name: 'The second of two' }).waitFor()
 	const reviews = await editor.listRecords('reviews', { criticId: critic.id })
 	expect(reviews.map(review => review.videoUrl)).toEqual([
@@ -229,6 +237,45 @@ test('a save that fails offline is reported and succeeds after reconnecting', as
 	await context.setOffline(false)
 	await saveForm(page, 'Added')
 	expect(await editor.listRecords('critics', { q: 'offline' })).toHaveLength(1)
+})
+
+test('leaving a form with typed text asks first', async () => {
+	const { page } = await openConsole({ editor: await createEditor(server), route: '/critics/create' })
+	await page.getByLabel('English name').fill('Unsaved')
+	await page.getByRole('link', { name: 'Audit log' }).click()
+	await clickButton(page, 'Cancel')
+	await expect(page.getByLabel('English name')).toHaveValue('Unsaved')
+})
+
+test('a record is deleted after a confirmation', async () => {
+	const critic = await fixtures.createCritic()
+	const editor = await createEditor(server)
+	const { page } = await openConsole({ editor, route: `/critics/${critic.id}` })
+	await clickButton(page, 'Delete')
+	await clickButton(page, 'Confirm')
+	await page.getByRole('heading', { name: 'Critics' }).waitFor()
+	expect((await editor.get(`critics/${critic.id}`)).status).toBe(404)
+})
+
+test('a list is searched, and shows its rows again when the filters are cleared', async () => {
+	await fixtures.createCritic({ nameEn: 'Night Owl' })
+	const { page } = await openConsole({ editor: await createEditor(server), route: '/critics' })
+	await page.getByLabel('Search').fill('nobody')
+	await clickButton(page, 'Clear filters')
+	await expect(page.getByRole('cell', { name: 'Night Owl' })).toBeVisible()
+	await expect(page.getByLabel('Search')).toHaveValue('')
+})
+
+test('a draft is reached from the dashboard and published', async () => {
+	const [critic, title] = [await fixtures.createCritic(), await fixtures.createTitle()]
+	const draft = await fixtures.createReview({ criticId: critic.id, titleId: title.id, status: 'draft' })
+	const editor = await createEditor(server)
+	const { page } = await openConsole({ editor })
+	await page.getByRole('link', { name: 'Draft reviews' }).click()
+	await page.getByRole('link', { name: 'Edit', exact: true }).click()
+	await page.getByRole('radio', { name: 'Published' }).check()
+	await saveForm(page, 'Saved')
+	expect((await editor.getRecord('reviews', draft.id)).status).toBe('published')
 })
 
 test('an editor whose role is revoked returns to the sign-in page', async () => {

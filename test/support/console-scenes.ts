@@ -61,6 +61,7 @@ export const CONSOLE_SCENES = [
 	},
 	{
 		name: 'conflict',
+		hasRefusedRequest: true,
 		route: records => `/critics/${records.critics.id}`,
 		act: async ({ page, translate, editor, records }) => {
 			await page.getByLabel(translate('fields.channelUrl')).fill('https://video.example/mine')

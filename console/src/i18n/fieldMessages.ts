@@ -41,7 +41,7 @@ export const FIELD_MESSAGES = {
 	oneLinerAr: { ar: 'الخلاصة بالعربية', en: 'Arabic one-liner' },
 	oneLinerEn: { ar: 'الخلاصة بالإنجليزية', en: 'English one-liner' },
 	status: { ar: 'الحالة', en: 'Status' },
-	publishedAt: { ar: 'التاريخ', en: 'Date' },
+	publishedAt: { ar: 'تاريخ النشر', en: 'Published' },
 	country: { ar: 'البلد', en: 'Country' },
 	serviceId: { ar: 'المنصّة', en: 'Service' },
 	otherServiceId: { ar: 'معرّف المنصّة', en: 'Service id' },

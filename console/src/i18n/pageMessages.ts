@@ -21,6 +21,9 @@ export const PAGE_MESSAGES = {
 	},
 	form: {
 		history: { ar: 'سجل التعديلات', en: 'History' },
+		unsaved: { ar: 'هل تغادر دون حفظ؟', en: 'Leave without saving?' },
+		unsavedWarning: { ar: 'ستفقد ما كتبته في هذا النموذج.', en: 'What you typed in this form will be lost.' },
+		discard: { ar: 'غادر', en: 'Leave' },
 		confirmRemoval: { ar: 'هل تريد الحذف؟', en: 'Delete this?' },
 		conflict: {
 			ar: 'تغيّر هذا السجل بعد أن فتحته، فلم نحفظ تعديلاتك بعد',
@@ -51,8 +54,7 @@ export const PAGE_MESSAGES = {
 		verdict: { ar: 'رأي الناقد', en: 'The verdict' },
 		saveAndAdd: { ar: 'احفظ وأضف أخرى من هذا الفيديو', en: 'Save and add another from this video' },
 		exists: { ar: 'لهذا الناقد مراجعة سابقة لهذا العمل.', en: 'This critic has already reviewed this title.' },
-		openExisting: { ar: 'افتحها', en: 'Open it' },
-		invalidTime: { ar: 'اكتب الوقت هكذا: 12:30', en: 'Write it like 12:30' }
+		openExisting: { ar: 'افتحها', en: 'Open it' }
 	},
 	title: {
 		names: { ar: 'الاسم والقصة', en: 'Name and story' },
@@ -88,8 +90,8 @@ export const PAGE_MESSAGES = {
 	night: {
 		delivery: { ar: 'تصل إلى مشتركي برو والخبراء', en: 'Sent to Pro and Expert subscribers' },
 		sent: {
-			ar: 'أُرسلت هذه السهرة فلا يمكن تعديلها، لكن يمكنك سحبها بإزالتها.',
-			en: 'This night has been sent and cannot be changed. Remove it to withdraw it.'
+			ar: 'أُرسلت هذه السهرة فلا يمكن تعديلها، لكن يمكنك سحبها بحذفها.',
+			en: 'This night has been sent and cannot be changed. Delete it to withdraw it.'
 		}
 	},
 	feed: {
@@ -134,7 +136,7 @@ export const PAGE_MESSAGES = {
 		truncated: { ar: 'نعرض أول %{shown} من %{total}', en: 'Showing the first %{shown} of %{total}' }
 	},
 	dashboard: {
-		name: { ar: 'ما يحتاج إلى عمل', en: 'What needs work' },
+		name: { ar: 'مهام تنتظرك', en: 'What needs work' },
 		welcome: { ar: 'سهرة فارغة حتى الآن', en: 'Sahra is empty so far' },
 		firstSteps: {
 			ar: 'استورد الأعمال ثم عروض المنصّات، وأضف ناقدًا وأول مراجعة.',

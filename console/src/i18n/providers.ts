@@ -22,7 +22,7 @@ const REACT_ADMIN_MESSAGES = {
 			notification: {
 				created: 'Added',
 				updated: 'Saved',
-				deleted: 'Removed',
+				deleted: 'Deleted',
 				http_error: 'Could not reach the server. Check your connection and try again.'
 			}
 		}

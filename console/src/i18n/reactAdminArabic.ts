@@ -146,7 +146,7 @@ export const REACT_ADMIN_ARABIC: TranslationMessages = {
 		notification: {
 			updated: 'حُفظت التعديلات',
 			created: 'تمت الإضافة',
-			deleted: 'تمت الإزالة',
+			deleted: 'تم الحذف',
 			bad_item: 'سجل غير صالح',
 			item_doesnt_exist: 'هذا السجل غير موجود',
 			http_error: 'تعذّر الوصول إلى الخادم. تحقّق من اتصالك وحاول مرة أخرى.',

@@ -61,7 +61,7 @@ export const VALUE_MESSAGES = {
 	auditAction: {
 		create: { ar: 'إضافة', en: 'Added' },
 		update: { ar: 'تعديل', en: 'Changed' },
-		delete: { ar: 'إزالة', en: 'Removed' },
+		delete: { ar: 'حذف', en: 'Deleted' },
 		restore: { ar: 'استعادة', en: 'Restored' },
 		merge: { ar: 'دمج', en: 'Merged' },
 		distinguish: { ar: 'نفي التكرار', en: 'Marked distinct' },

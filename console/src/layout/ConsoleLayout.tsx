@@ -2,7 +2,7 @@ import MenuIcon from '@mui/icons-material/Menu'
 import { Box, Drawer, Stack, useMediaQuery } from '@mui/material'
 import { type FC, type PropsWithChildren, useState } from 'react'
 import { IconButtonWithTooltip, SkipNavigationButton } from 'react-admin'
-import { useLocation, useNavigate } from 'react-router-dom'
+import { ScrollRestoration, useLocation, useNavigate } from 'react-router-dom'
 import { useShortcut } from '../components/useShortcut'
 import { Brand } from './Brand'
 import { NEW_REVIEW_PATH, Sidebar } from './Sidebar'
@@ -23,6 +23,7 @@ export const ConsoleLayout: FC<PropsWithChildren> = ({ children }) => {
 	return (
 		<Stack direction={isWide ? 'row' : 'column'} minHeight='100vh'>
 			<SkipNavigationButton />
+			<ScrollRestoration />
 			{!isWide && (
 				<Stack component='header' direction='row' gap={1} padding={1} bgcolor='background.paper'>
 					<IconButtonWithTooltip

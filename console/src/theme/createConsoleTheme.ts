@@ -1,7 +1,8 @@
-import { darken, type Direction, type PaletteMode, type ThemeOptions } from '@mui/material'
+import { alpha, darken, type Direction, type PaletteMode, type ThemeOptions } from '@mui/material'
 import { MODE_COLORS, RADII } from './colors'
 
 const CONTROL_HEIGHT = 44
+const ALERT_OPACITY = 0.12
 
 type Colors = (typeof MODE_COLORS)[PaletteMode]
 
@@ -17,7 +18,7 @@ const createInputStyles = (colors: Colors): ThemeOptions['components'] => {
 			styleOverrides: { paper: { border: `1px solid ${colors.inputBorder}`, marginBlock: 4 } }
 		},
 		MuiFormLabel: { styleOverrides: { root: { '&&&': labelStyle } } },
-		MuiFormHelperText: { styleOverrides: { root: { marginInline: 0 } } },
+		MuiFormHelperText: { styleOverrides: { root: { marginInline: 0, marginBottom: 4 } } },
 		MuiOutlinedInput: {
 			styleOverrides: {
 				root: { minHeight: CONTROL_HEIGHT, backgroundColor: colors.surface },
@@ -54,6 +55,16 @@ const createSurfaceStyles = (colors: Colors, mode: PaletteMode): ThemeOptions['c
 	},
 	MuiPaper: { styleOverrides: { root: { backgroundImage: 'none' } } },
 	MuiCard: { defaultProps: { elevation: 0 }, styleOverrides: { root: { borderRadius: RADII.card } } },
+	MuiAlert: {
+		styleOverrides: {
+			root: { alignItems: 'center', flexWrap: 'wrap', color: colors.text },
+			message: { flex: '1 1 160px' },
+			action: { paddingTop: 0 },
+			standardInfo: { backgroundColor: alpha(colors.link, ALERT_OPACITY) },
+			standardSuccess: { backgroundColor: alpha(colors.success, ALERT_OPACITY) },
+			standardError: { backgroundColor: alpha(colors.danger, ALERT_OPACITY) }
+		}
+	},
 	MuiDialog: { styleOverrides: { paper: { borderRadius: RADII.card, padding: 8 } } },
 	MuiTableCell: {
 		styleOverrides: {
@@ -72,6 +83,7 @@ export const createConsoleTheme = (mode: PaletteMode, direction: Direction): The
 			// Material UI uses `primary.main` for text, so it is the link colour. Filled buttons override it.
 			primary: { main: colors.link },
 			secondary: { main: colors.surfaceStrong, dark: colors.border, contrastText: colors.text },
+			info: { main: colors.link },
 			error: { main: colors.danger },
 			success: { main: colors.success },
 			background: { default: colors.background, paper: colors.surface },

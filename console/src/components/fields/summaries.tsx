@@ -1,6 +1,6 @@
 import MovieIcon from '@mui/icons-material/MovieOutlined'
 import PersonIcon from '@mui/icons-material/PersonOutlined'
-import { Avatar, Skeleton, Stack } from '@mui/material'
+import { Avatar, Box, Skeleton, Stack } from '@mui/material'
 import type { CriticRecord, ImageKind, TitleRecord } from '@sahra/contract'
 import type { FC } from 'react'
 import { useReference, useTranslate } from 'react-admin'
@@ -37,11 +37,13 @@ export const TitleSummary: FC<{ record: TitleRecord }> = ({ record }) => {
 		<>
 			{[translate(`values.type.${record.type}`), record.year].filter(Boolean).join(' · ')}
 			{otherName && ' · '}
-			<bdi>{otherName}</bdi>
+			<Box component='bdi' display='inline-block'>
+				{otherName}
+			</Box>
 		</>
 	)
 	return (
-		<Stack direction='row' alignItems='center' gap={1.5}>
+		<Stack direction='row' alignItems='center' gap={1.5} minWidth={200}>
 			<Thumbnail kind='poster' url={record.posterUrl} width={30} />
 			<TextLines primary={name} secondary={details} />
 		</Stack>

@@ -7,12 +7,12 @@ import { RADII, SCORE_COLORS } from '../../theme/colors'
 import { createTintStyle, type TintColor } from '../../theme/tint'
 
 const STATUS_COLORS: Partial<Record<string, TintColor>> = {
-	published: 'success',
 	now: 'success',
 	verified: 'success',
 	succeeded: 'success',
 	sent: 'success',
 	create: 'success',
+	draft: 'primary',
 	pending: 'primary',
 	scheduled: 'primary',
 	update: 'primary',

@@ -3,6 +3,7 @@ import { useIsMutating } from '@tanstack/react-query'
 import type { FC, PropsWithChildren, ReactNode } from 'react'
 import { Form, useTranslate } from 'react-admin'
 import { ShortcutHint } from '../ShortcutHint'
+import { UnsavedChangesGuard } from './UnsavedChangesGuard'
 import { type FormSchema, useSchemaResolver } from './useSchemaResolver'
 
 export interface RecordFormProps extends PropsWithChildren {
@@ -17,7 +18,8 @@ export const RecordForm: FC<RecordFormProps> = ({ schema, defaultValues, buttons
 	// Includes an image upload, whose URL must reach the form before it is saved.
 	const isWriting = useIsMutating() > 0
 	return (
-		<Form resolver={useSchemaResolver(schema)} defaultValues={defaultValues} noValidate warnWhenUnsavedChanges>
+		<Form resolver={useSchemaResolver(schema)} defaultValues={defaultValues} noValidate>
+			<UnsavedChangesGuard />
 			<Stack gap={2}>
 				{children}
 				<Stack

@@ -23,7 +23,7 @@ const FILTER_DEBOUNCE_MS = 200
 const FILTER_BAR_STYLE = {
 	display: 'grid',
 	gap: 2,
-	gridTemplateColumns: 'repeat(auto-fill, minmax(190px, 1fr))',
+	gridTemplateColumns: 'repeat(auto-fill, minmax(min(190px, 45%), 1fr))',
 	'& .MuiFormHelperText-root': { display: 'none' }
 }
 

@@ -7,6 +7,9 @@ import { RecordCreatePage, RecordEditPage } from '../../components/records/Recor
 import { ShortcutHint } from '../../components/ShortcutHint'
 import { useShortcut } from '../../components/useShortcut'
 import { ReviewInputs } from './ReviewInputs'
+import { videoStartSchema } from './VideoInputs'
+
+const reviewInputsSchema = reviewFormSchema.safeExtend(videoStartSchema.shape)
 
 const EMPTY_REVIEW = {
 	criticId: '',
@@ -55,7 +58,7 @@ export const ReviewCreate: FC = () => {
 	return (
 		<RecordCreatePage
 			key={savedReview?.id}
-			schema={reviewFormSchema}
+			schema={reviewInputsSchema}
 			defaultValues={{ ...EMPTY_REVIEW, ...(savedReview && getVideoValues(savedReview)) }}
 			buttons={<SaveAndAddButton onSaved={handleSaved} />}>
 			<ReviewInputs focusedField={savedReview ? 'titleId' : 'criticId'} />
@@ -64,7 +67,7 @@ export const ReviewCreate: FC = () => {
 }
 
 export const ReviewEdit: FC = () => (
-	<RecordEditPage schema={reviewFormSchema}>
+	<RecordEditPage schema={reviewInputsSchema}>
 		<ReviewInputs />
 	</RecordEditPage>
 )

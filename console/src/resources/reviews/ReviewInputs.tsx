@@ -7,7 +7,7 @@ import { LinkButton } from '../../components/buttons'
 import { FieldInput, RadioInput } from '../../components/inputs/basicInputs'
 import { CriticPicker, TitlePicker } from '../../components/inputs/RecordPicker'
 import { Columns, Section } from '../../components/Section'
-import { VideoStartInput } from './VideoStartInput'
+import { VideoStartInput, VideoUrlInput } from './VideoInputs'
 
 /** Appears as soon as the critic and the title are chosen, before the editor types the one-liners. */
 const ExistingReviewAlert: FC = () => {
@@ -37,7 +37,7 @@ export const ReviewInputs: FC<{ focusedField?: 'criticId' | 'titleId' }> = ({ fo
 		<Section title='review.video'>
 			<Columns weights={[2, 3]}>
 				<CriticPicker source='criticId' autoFocus={focusedField === 'criticId'} />
-				<FieldInput source='videoUrl' content='url' />
+				<VideoUrlInput />
 			</Columns>
 		</Section>
 		<Section title='review.verdict' action={<ExistingReviewAlert />}>

@@ -1,3 +1,4 @@
+import { Typography } from '@mui/material'
 import type { ReviewRecord } from '@sahra/contract'
 import type { FC } from 'react'
 import { DataTable } from 'react-admin'
@@ -23,24 +24,31 @@ export const ReviewList: FC = () => {
 	const { formatText } = useFormatter()
 	return (
 		<RecordListPage filters={filters}>
-			<Column label='fields.titleId' render={review => <TitleReference id={review.titleId} />} />
-			<Column label='fields.criticId' render={review => <CriticReference id={review.criticId} />} />
-			<Column label='fields.score' source='score' render={review => <ScoreBadge score={review.score} />} />
+			<Column label='fields.titleId' width='28%' render={review => <TitleReference id={review.titleId} />} />
 			<Column
 				label='fields.oneLiner'
-				width='28%'
-				sx={{ minWidth: 200 }}
-				render={review => <bdi>{formatText({ ar: review.oneLinerAr, en: review.oneLinerEn })}</bdi>}
+				sx={{ minWidth: 260 }}
+				render={review => (
+					<>
+						<bdi>{formatText({ ar: review.oneLinerAr, en: review.oneLinerEn })}</bdi>
+						<Typography variant='caption' component='p' color='textSecondary'>
+							<CriticReference id={review.criticId} />
+						</Typography>
+					</>
+				)}
 			/>
-			<Column
-				label='fields.status'
-				source='status'
-				render={review => <StatusChip vocabulary='reviewStatus' value={review.status} />}
-			/>
+			<Column label='fields.score' source='score' width={1} render={review => <ScoreBadge score={review.score} />} />
 			<Column
 				label='fields.publishedAt'
 				source='publishedAt'
-				render={review => <Timestamp value={review.publishedAt} />}
+				width={1}
+				render={({ status, publishedAt }) =>
+					status === 'draft' ? (
+						<StatusChip vocabulary='reviewStatus' value={status} />
+					) : (
+						<Timestamp value={publishedAt} />
+					)
+				}
 			/>
 		</RecordListPage>
 	)

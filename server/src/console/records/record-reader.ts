@@ -28,6 +28,7 @@ export class RecordReader {
 		else if (viewCondition) builder.andWhere(`(${viewCondition})`)
 		if (sort) builder.orderBy(`record.${sort}`, order, 'NULLS LAST')
 		if (q) this.applySearch(builder, Object.entries(resource.searchFields) as [string, MatchMethod][], q)
+		if (!sort && resource.recencyField) builder.addOrderBy(`record.${resource.recencyField}`, 'DESC')
 		const [rows, total] = await builder.addOrderBy('record.id', 'DESC').offset(offset).limit(limit).getManyAndCount()
 		return { items: rows.map(row => this.mapRecord(resource, row)), total }
 	}

@@ -26,6 +26,8 @@ export interface ResourceDefinition<Row extends ResourceRow, Input> {
 	inputSchema: z.ZodType<Input>
 	recordSchema: z.ZodType
 	sortFields: FieldName<Row>[]
+	/** The field by which an unsorted list puts the newest row first. Defaults to `id`. */
+	recencyField?: FieldName<Row>
 	/** The fields that a list can be filtered by, with the schema of each value. */
 	filterSchemas?: Partial<Record<FieldName<Row>, z.ZodType<string>>>
 	/** SQL conditions selected by `?view=`. A list without that parameter uses `default`. */
