@@ -2,7 +2,7 @@ import { test } from 'vitest'
 import { SESSION_TOKEN_TTL_MS } from '../../server/src/auth/sessions.service.ts'
 import { setEditorRole } from '../../server/src/console/editor-role.ts'
 import { createEditor, createImage } from '../support/console-api.ts'
-import { selectFile, startTestConsole, typeFields } from '../support/console-browser.ts'
+import { listSeriousViolations, selectFile, startTestConsole, typeFields } from '../support/console-browser.ts'
 import { expect } from '../support/test-browser.ts'
 import { playMatches, startBracket } from '../support/tonight.ts'
 
@@ -132,6 +132,7 @@ test("a conflicting save shows the other editor's change and then keeps both edi
 	await page.getByLabel('Year').fill('1999')
 	await editor.updateRecord('titles', title, { titleAr: 'اسم من محرّر آخر' })
 	await saveForm(page, 'اسم من محرّر آخر')
+	expect(await listSeriousViolations(page)).toEqual([])
 	await clickButton(page, 'Combine with my edits')
 	await saveForm(page, 'Saved')
 	expect(await editor.getRecord('titles', title.id)).toMatchObject({ year: 1999, titleAr: 'اسم من محرّر آخر' })

@@ -65,6 +65,8 @@ const createSurfaceStyles = (colors: Colors, mode: PaletteMode): ThemeOptions['c
 			standardError: { backgroundColor: alpha(colors.danger, ALERT_OPACITY) }
 		}
 	},
+	// The bottom edge is taken by the buttons of a form.
+	RaNotification: { defaultProps: { anchorOrigin: { vertical: 'top', horizontal: 'center' } } },
 	MuiDialog: { styleOverrides: { paper: { borderRadius: RADII.card, padding: 8 } } },
 	MuiTableCell: {
 		styleOverrides: {

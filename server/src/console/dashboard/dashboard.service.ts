@@ -1,5 +1,7 @@
+import { setImmediate } from 'node:timers/promises'
 import { Injectable } from '@nestjs/common'
 import { COUNTRIES, type Dashboard, MOODS } from '@sahra/contract'
+import { cartesianProduct } from 'es-toolkit/array'
 import { DataSource, IsNull, LessThan, Not, Or } from 'typeorm'
 import { CatalogueStore } from '../../catalogue/catalogue.store.ts'
 import { JourneyTitlesService } from '../../journeys/journey-titles.service.ts'
@@ -38,14 +40,12 @@ export class DashboardService {
 	) {}
 
 	async getDashboard(): Promise<Dashboard> {
-		const [[taskCounts], unmatchedFilms, staleFeeds] = await Promise.all([
+		const [[taskCounts], unmatchedFilms, staleFeeds, candidateCounts] = await Promise.all([
 			this.dataSource.query<[Dashboard['taskCounts']]>(TASK_COUNTS_QUERY),
 			this.dataSource.query<Dashboard['unmatchedFilms']>(UNMATCHED_FILMS_QUERY),
-			this.listStaleFeeds()
+			this.listStaleFeeds(),
+			this.countCandidates()
 		])
-		const candidateCounts = MOODS.flatMap(mood =>
-			COUNTRIES.map(country => ({ mood, country, count: this.journeyTitles.countCandidates(mood, country) }))
-		)
 		return {
 			isCatalogueEmpty: this.catalogue.titles.length === 0,
 			taskCounts,
@@ -53,6 +53,16 @@ export class DashboardService {
 			staleFeeds,
 			unmatchedFilms
 		}
+	}
+
+	/** Each count scans every title, so the event loop is released between counts. */
+	private async countCandidates(): Promise<Dashboard['candidateCounts']> {
+		const cells: Dashboard['candidateCounts'] = []
+		for (const [mood, country] of cartesianProduct(MOODS, COUNTRIES)) {
+			await setImmediate()
+			cells.push({ mood, country, count: this.journeyTitles.countCandidates(mood, country) })
+		}
+		return cells
 	}
 
 	private async listStaleFeeds(): Promise<Dashboard['staleFeeds']> {
