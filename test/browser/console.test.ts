@@ -279,6 +279,14 @@ test('a draft is reached from the dashboard and published', async () => {
 	expect((await editor.getRecord('reviews', draft.id)).status).toBe('published')
 })
 
+test('signing out ends the session on the server', async () => {
+	const editor = await createEditor(server)
+	const { page } = await openConsole({ editor })
+	await clickButton(page, 'Sign out')
+	await page.getByLabel('E-mail').waitFor()
+	expect((await editor.get('titles')).status).toBe(401)
+})
+
 test('an editor whose role is revoked returns to the sign-in page', async () => {
 	const editor = await createEditor(server)
 	const { page } = await openConsole({ editor })

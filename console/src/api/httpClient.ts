@@ -47,10 +47,11 @@ const refreshTokens = async ({ refreshToken }: TokenPair): Promise<void> => {
 export const sendRequest = async <Result>(config: AxiosRequestConfig): Promise<Result> => {
 	const consoleConfig = { baseURL: '/console/api', ...config }
 	const tokens = readTokens()
+	if (!tokens) throw new HttpError('ra.auth.auth_check_error', 401)
 	try {
 		return await sendWithTokens<Result>(consoleConfig, tokens)
 	} catch (error) {
-		if (!tokens || !isUnauthorized(error)) throw error
+		if (!isUnauthorized(error)) throw error
 		pendingRefresh ??= refreshTokens(tokens).finally(() => (pendingRefresh = null))
 		await pendingRefresh
 		return sendWithTokens<Result>(consoleConfig, readTokens())
