@@ -1,5 +1,4 @@
 import { beforeEach, expect, test } from 'vitest'
-import { JobsService } from '../../server/src/jobs/jobs.service.ts'
 import { FeedsService } from '../../server/src/listings/feeds/feeds.service.ts'
 import { DAY_MS } from '../../server/src/platform/clock.ts'
 import { createFeedHelpers, formatOffersFeed } from '../support/feeds.ts'
