@@ -22,7 +22,7 @@ import { Recommender } from '../ranking/recommender.ts'
 import { deserializeModel } from './model-format.ts'
 import { TasteModelEntity } from './taste-model.entity.ts'
 
-const TRAINING_JOB_NAME = 'train-taste-model'
+export const TRAINING_JOB_NAME = 'train-taste-model'
 const TRAINING_TIMEOUT_SECONDS = 300
 /** A .ts file in the source tree and a .js file in the build, like this module. */
 const TRAINING_MODULE_URL = new URL(`training-process${extname(import.meta.url)}`, import.meta.url)
