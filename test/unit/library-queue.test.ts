@@ -124,6 +124,13 @@ describe('accounts', () => {
 		expect(api.getEntry(otherAccount.user.id, secondTitle.id)).toBeUndefined()
 	})
 
+	test('an ended session leaves only the queued edits on the device', async () => {
+		await device.editEntry(title, { watched: true })
+		await queueEdit({ liked: true })
+		await device.dispatch(clearSession('sessionExpired'))
+		await expect.poll(listLibraryKeys).toEqual([expect.stringContaining(':edit:')])
+	})
+
 	test('deleting the account erases the stored library and queue', async () => {
 		await device.editEntry(title, { watched: true })
 		await queueEdit({ liked: true })

@@ -4,7 +4,10 @@ export type Direction = 'rtl' | 'ltr'
 
 const FIRST_STRONG_ISOLATE = '\u2068'
 const POP_DIRECTIONAL_ISOLATE = '\u2069'
-const DIRECTION_MARKS: Record<Language, string> = { ar: '\u200F', en: '\u200E' }
+/** Keeps the plus sign of a phone number on its left in an Arabic line. */
+export const LEFT_TO_RIGHT_MARK = '\u200E'
+const RIGHT_TO_LEFT_MARK = '\u200F'
+const DIRECTION_MARKS: Record<Language, string> = { ar: RIGHT_TO_LEFT_MARK, en: LEFT_TO_RIGHT_MARK }
 const OPPOSITE_SCRIPT_PATTERNS: Record<Language, RegExp> = { ar: /[A-Za-z]/, en: /[\u0621-\u064A]/ }
 
 export const getDirection = (language: Language): Direction => (language === 'ar' ? 'rtl' : 'ltr')

@@ -58,7 +58,9 @@ export const initializeLibrary = (context: FeatureContext): void => {
 		effect: async ({ payload }) => {
 			synchronizers.get(services)?.stop()
 			synchronizers.delete(services)
-			if (payload.reason === 'accountDeleted') await new LibraryStorage(services, payload.userId).deleteLibrary()
+			const storage = new LibraryStorage(services, payload.userId)
+			// Queued edits outlive the session, because they exist nowhere else.
+			await (payload.reason === 'accountDeleted' ? storage.deleteLibrary() : storage.deleteEntries())
 		}
 	})
 

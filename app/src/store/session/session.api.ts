@@ -23,4 +23,4 @@ export const sessionApi = baseApi.injectEndpoints({
 	})
 })
 
-export const { useSendEmailCodeMutation, useVerifyEmailCodeMutation, useUpdateMeMutation } = sessionApi
+export const { useUpdateMeMutation } = sessionApi

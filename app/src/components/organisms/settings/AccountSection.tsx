@@ -1,5 +1,5 @@
 import { ConfirmSheet, ListGroup, ListRow } from '@components/molecules'
-import { isolateText, useFormatter } from '@i18n'
+import { isolateText, LEFT_TO_RIGHT_MARK, useFormatter } from '@i18n'
 import { LogOutIcon, TrashIcon } from '@icons'
 import { useAppNavigation } from '@navigation'
 import { useAppDispatch, useAppSelector } from '@store'
@@ -7,8 +7,6 @@ import { selectPendingEditCount } from '@store/library'
 import { selectUser, signOut } from '@store/session'
 import { type FC, useState, useTransition } from 'react'
 import { useTranslation } from 'react-i18next'
-
-const LEFT_TO_RIGHT_MARK = '\u200E'
 
 export const AccountSection: FC = () => {
 	const { t } = useTranslation('settings')

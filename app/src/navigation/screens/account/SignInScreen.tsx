@@ -1,6 +1,7 @@
 import { Button, Text } from '@components/atoms'
 import { Screen, ScrollContent } from '@components/molecules'
 import { CodeForm, LegalLinks, OtherSignInMethods, RecipientForm, SignInHeader } from '@components/organisms/account'
+import { LEFT_TO_RIGHT_MARK } from '@i18n'
 import { usePreventRemove } from '@react-navigation/native'
 import { useAppDispatch } from '@store'
 import { type CodeRecipient, sendSignInCode, signInWithCode } from '@store/account'
@@ -8,9 +9,6 @@ import { type FC, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { StyleSheet } from 'react-native-unistyles'
-
-/** Keeps the plus sign of a phone number on its left in an Arabic layout. */
-const LEFT_TO_RIGHT_MARK = '\u200E'
 
 export const SignInScreen: FC = () => {
 	const { t } = useTranslation('account')
