@@ -1,5 +1,6 @@
 import { createTestLogins, loadDemoCatalogue } from '../../dev/demo/load-demo-data.ts'
 import { CatalogueStore } from '../../server/src/catalogue/catalogue.store.ts'
+import { TasteModelService } from '../../server/src/recommendations/model/taste-model.service.ts'
 import { expect, startTestBrowser } from '../support/test-browser.ts'
 import { startTestServer } from '../support/test-server.ts'
 
@@ -31,6 +32,7 @@ export async function startSceneRunner() {
 	await loadDemoCatalogue(server.dataSource)
 	await createTestLogins(server.dataSource)
 	await server.app.get(CatalogueStore).applyChanges()
+	await server.app.get(TasteModelService).trainModel()
 	const browser = await startTestBrowser(server)
 
 	async function createSceneClient({ login = 'new', user }, language) {

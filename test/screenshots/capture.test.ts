@@ -2,10 +2,12 @@ import { mkdir, writeFile } from 'node:fs/promises'
 import sharp from 'sharp'
 import { expect, test } from 'vitest'
 import { SCENES, startSceneRunner } from '../scenes/scenes.ts'
+import { scaleText } from './scale-text.ts'
 
 const OUTPUT_DIRECTORY = '.output/screenshots'
 const HEIGHTS_BY_WIDTH = { 320: 640, 390: 844, 820: 1180 }
 const WIDTHS = (process.env.WIDTHS?.split(',') ?? Object.keys(HEIGHTS_BY_WIDTH)).map(Number)
+const TEXT_SCALE = Number(process.env.TEXT_SCALE ?? 1)
 const SHEET_GAP = 12
 const RELAYOUT_DURATION_MS = 250
 
@@ -33,6 +35,7 @@ test.for(SCENES.map(scene => [scene.name, scene]))('%s', async ([name, scene]) =
 			await page.emulateMedia({ colorScheme })
 			for (const width of WIDTHS) {
 				await page.setViewportSize({ width, height: HEIGHTS_BY_WIDTH[width] })
+				await page.evaluate(scaleText, TEXT_SCALE)
 				await page.waitForTimeout(RELAYOUT_DURATION_MS)
 				const image = await page.screenshot()
 				await writeFile(`${OUTPUT_DIRECTORY}/${name}/${language}-${colorScheme}-${width}.png`, image)

@@ -1,0 +1,29 @@
+import { AxeBuilder } from '@axe-core/playwright'
+
+const MIN_TOUCH_SIZE = 44
+const CONTROL_SELECTOR =
+	'button, input, textarea, [role=button], [role=checkbox], [role=radio], [role=tab], [role=switch], [role=link]'
+
+export async function listSeriousViolations(page) {
+	const { violations } = await new AxeBuilder({ page })
+		.setLegacyMode()
+		.options({ resultTypes: ['violations'] })
+		.analyze()
+	return violations
+		.filter(({ impact }) => impact === 'serious' || impact === 'critical')
+		.flatMap(({ id, nodes }) =>
+			nodes.map(node => `${id}: ${node.html.replace(/ class="[^"]*"/g, '')} ${node.failureSummary}`)
+		)
+}
+
+/** Lists the names of the visible controls that are smaller than 44 points in either dimension. */
+export function listSmallTouchTargets(page) {
+	return page.locator(CONTROL_SELECTOR).evaluateAll(
+		(controls, minSize) =>
+			controls
+				.filter(control => control.checkVisibility() && !control.closest('[aria-hidden=true]'))
+				.filter(control => Math.min(control.offsetWidth, control.offsetHeight) < minSize)
+				.map(control => control.ariaLabel ?? control.textContent),
+		MIN_TOUCH_SIZE
+	)
+}
