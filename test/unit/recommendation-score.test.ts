@@ -93,6 +93,22 @@ describe('taste match', () => {
 		expect(scores[2]).toBeGreaterThan(NEUTRAL_SCORE + 0.2)
 	})
 
+	test('trusts the model less when a liked title is unknown to it', () => {
+		const recommender = createRecommender(createBareTitles(), [
+			createSequence([
+				[0, 5],
+				[1, 5]
+			])
+		])
+		const scores = computeScores(recommender, {
+			ratings: [
+				[0, 5],
+				[2, 5]
+			]
+		})
+		expect(scores[1]).toBeLessThan(computeScores(recommender, likesFirstTitle)[1] - 0.05)
+	})
+
 	test('favours what others watched next over what they watched before', () => {
 		const sequence = createSequence([
 			[1, 5],

@@ -1,4 +1,4 @@
-import { clamp } from 'es-toolkit/math'
+import { clamp, sumBy } from 'es-toolkit/math'
 import type { NeighbourMatrix, TasteModel } from '../model/taste-model.ts'
 import { trainTasteModel } from '../model/train-taste-model.ts'
 import { createTrendLookup } from '../model/trends.ts'
@@ -89,15 +89,20 @@ export class CollaborativeIndex {
 		return titleIndex < this.rowsByTitleIndex.length ? this.rowsByTitleIndex[titleIndex] : NO_ROW
 	}
 
-	/** Sums the neighbours of `seeds` and adds them to the totals, scaled so that the strongest gets `share`. */
+	/**
+	 * Sums the neighbours of `seeds` and adds them to the totals. The strongest gets `share`, reduced by the weight of
+	 * the seeds that the model does not know, so that the known ones do not outweigh them.
+	 */
 	private addMatrixScores(matrix: NeighbourMatrix, seeds: TasteSeed[], share: number): void {
 		const { rowOffsets, neighbourRows, neighbourWeights } = matrix
 		const { matrixSums, totals } = this
 		const { titleIndexes } = this.model
 		matrixSums.reset(titleIndexes.length)
+		let knownWeight = 0
 		for (const { titleIndex, weight } of seeds) {
 			const row = this.getRow(titleIndex)
 			if (row === NO_ROW) continue
+			knownWeight += weight
 			for (let position = rowOffsets[row]; position < rowOffsets[row + 1]; position++) {
 				const contribution = weight * neighbourWeights[position]
 				matrixSums.add(neighbourRows[position], contribution, contribution, titleIndex)
@@ -105,7 +110,7 @@ export class CollaborativeIndex {
 		}
 
 		const { sums, mainContributions, mainSeedIndexes } = matrixSums
-		const scale = share / sums.getMaximum()
+		const scale = (share * knownWeight) / sumBy(seeds, seed => seed.weight) / sums.getMaximum()
 		for (const row of sums.listIndexes())
 			totals.add(titleIndexes[row], scale * sums.values[row], scale * mainContributions[row], mainSeedIndexes[row])
 	}
