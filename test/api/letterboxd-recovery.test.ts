@@ -13,7 +13,7 @@ test('an import finishes on another process after its own is killed', { timeout:
 
 		// The lock blocks the job between its library writes and its last write.
 		const importId = await dataSource.transaction(async manager => {
-			await manager.query('LOCK letterboxd_unmatched_items')
+			await manager.query('LOCK letterboxd_unmatched_items IN SHARE MODE')
 			const { body: job } = await uploadFiles(firstClient, EXPORT_FILES)
 			await expect.poll(() => dataSource.query('SELECT FROM library_entries')).toHaveLength(1)
 			await firstServer.stopProcess('SIGKILL')

@@ -55,6 +55,7 @@ describe('matching', () => {
 		['Arabizi with a silent qaf', 'alb el leil', 'قلب الليل'],
 		['Arabizi with a pronounced ta marbuta', 're7let el 3omr', 'رحلة العمر'],
 		['Arabizi with nunation', '7abibi da2eman', 'حبيبي دائمًا'],
+		['Arabizi with an apostrophe for a dot', "7'ali balak men zozo", 'خلي بالك من زوزو'],
 		['unfinished Arabizi', '5ali balak', 'خلي بالك من زوزو'],
 		['formal transliteration', 'az-zawjah ath-thaniyah', 'الزوجة الثانية'],
 		['a transliterated actor', 'faten hamama', 'دعاء الكروان'],

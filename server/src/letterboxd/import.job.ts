@@ -16,7 +16,7 @@ import { type FilmRow, readFilmRows } from './parsing/read-film-rows.ts'
 
 export const IMPORT_JOB_NAME = 'letterboxd-import'
 const FAILED_IMPORT_JOB_NAME = 'letterboxd-import-failed'
-/** The job of a killed process is retried after this timeout. A rerun repeats no write, so it starts from the top. */
+/** The job of a killed process is retried after this timeout. A rerun repeats no write, so it needs no checkpoint. */
 const JOB_TIMEOUT_SECONDS = 45
 const RETRY_LIMIT = 5
 const FILM_BATCH_SIZE = 1000

@@ -16,8 +16,13 @@ export interface AnalyzedText {
 }
 
 const ARABIC_LETTER_PATTERN = /[\u0621-\u064A]/
+/** Arabizi writes غ as 3' and خ as 7'. Folding would drop the apostrophe. An English "3's" is not Arabizi. */
+const DOTTED_DIGIT_PATTERN = /([37])['’](?!s\b)/g
 const ARTICLE_WORDS = new Set(['ال', 'the', 'el', 'al'])
 const MIN_STEM_LENGTH = 2
+
+const spellDottedDigits = (text: string): string =>
+	text.replace(DOTTED_DIGIT_PATTERN, (_match, digit) => (digit === '3' ? 'gh' : 'kh'))
 
 const removeArticle = (word: string): string[] => {
 	if (ARTICLE_WORDS.has(word)) return []
@@ -27,7 +32,7 @@ const removeArticle = (word: string): string[] => {
 }
 
 export const analyzeText = (text: string): AnalyzedText => {
-	const folded = foldText(text)
+	const folded = foldText(spellDottedDigits(text))
 	const words = folded === '' ? [] : folded.split(' ')
 	const stems: string[] = []
 	for (const word of words) stems.push(...removeArticle(word))

@@ -1,17 +1,20 @@
 import { analyzeText } from './analyze-text.ts'
+import { HASH_VALUE_COUNT } from './hash-text.ts'
 import { listNameTerms } from './index-terms.ts'
 import { ensureCapacity, PostingLists } from './posting-lists.ts'
 
 /** A candidate shares at least this fraction of the number of terms that the best candidate shares. */
 const MIN_RELATIVE_OVERLAP = 0.55
-/** Overlaps are counted in bytes. */
-const MAX_TERM_COUNT = 255
-/** Names with equal overlap are ordered by the difference between their length and the query's, up to this value. */
-const MAX_LENGTH_DIFFERENCE = 31
+/** A lookup reads its rarest terms. Beyond the minimum, it stops before the postings exceed MAX_POSTING_COUNT. */
+const MIN_TERM_COUNT = 7
+const MAX_TERM_COUNT = 64
+const MAX_POSTING_COUNT = 10_000
+/** Names with equal overlap are ordered by the difference between their length and the query's, in this many steps. */
+const BUCKETS_PER_OVERLAP = 16
 
 export interface NameLookup {
 	terms: number[]
-	/** A candidate shares at least this fraction of `terms`. */
+	/** A candidate shares at least this fraction of the terms that are read. */
 	minOverlapRatio: number
 	/** The length of the query's joined stems. */
 	length: number
@@ -35,6 +38,7 @@ export class NameIndex {
 	private readonly idsByName = new Map<string, number>()
 	private readonly nameIdsByTerm = new PostingLists(16)
 	private readonly titleIndexesByNameId = new PostingLists(2)
+	private readonly nameCountsByTerm = new Int32Array(HASH_VALUE_COUNT)
 	private nameLengths: Int32Array = new Int32Array(0)
 	/** The overlap of each name with the query of the current lookup. The buffer is reused between lookups. */
 	private overlaps = new Uint8Array(0)
@@ -46,7 +50,7 @@ export class NameIndex {
 	/** Returns the names that share the most terms with the query and have an accepted title. */
 	findCandidates({ terms, minOverlapRatio, length, maxCandidateCount, acceptsTitle }: NameLookup): NameCandidate[] {
 		const candidates: NameCandidate[] = []
-		const nameIds = this.countOverlaps(terms.slice(0, MAX_TERM_COUNT), minOverlapRatio)
+		const nameIds = this.countOverlaps(this.selectRarestTerms(terms), minOverlapRatio)
 		for (const nameId of this.sortByOverlap(nameIds, length)) {
 			const overlap = this.overlaps[nameId]
 			const bestOverlap = candidates.at(0)?.overlap ?? overlap
@@ -64,8 +68,24 @@ export class NameIndex {
 		this.nameLengths = ensureCapacity(this.nameLengths, this.names.length)
 		this.nameLengths[nameId] = analyzedName.joinedStems.length
 		if (this.overlaps.length < this.nameLengths.length) this.overlaps = new Uint8Array(this.nameLengths.length)
-		for (const term of listNameTerms(analyzedName)) this.nameIdsByTerm.appendValue(term, nameId)
+		for (const term of listNameTerms(analyzedName)) {
+			this.nameIdsByTerm.appendValue(term, nameId)
+			this.nameCountsByTerm[term]++
+		}
 		return nameId
+	}
+
+	/** The most common terms take the longest to read and say the least about a name. */
+	private selectRarestTerms(terms: number[]): number[] {
+		const sortedTerms = terms.toSorted((first, second) => this.nameCountsByTerm[first] - this.nameCountsByTerm[second])
+		const selectedTerms: number[] = []
+		let postingCount = 0
+		for (const term of sortedTerms.slice(0, MAX_TERM_COUNT)) {
+			postingCount += this.nameCountsByTerm[term]
+			if (selectedTerms.length >= MIN_TERM_COUNT && postingCount > MAX_POSTING_COUNT) break
+			selectedTerms.push(term)
+		}
+		return selectedTerms
 	}
 
 	/** Fills `overlaps` and returns the ids of the names that share enough of `terms`. */
@@ -82,14 +102,16 @@ export class NameIndex {
 
 	/** Bucket-sorts `nameIds` by descending overlap, then by ascending difference from `length`. */
 	private *sortByOverlap(nameIds: number[], length: number): Generator<number> {
-		const bucketsByRank = new Map<number, number[]>()
+		const buckets = new Array<number[] | undefined>((MAX_TERM_COUNT + 1) * BUCKETS_PER_OVERLAP)
 		for (const nameId of nameIds) {
-			const lengthDifference = Math.min(MAX_LENGTH_DIFFERENCE, Math.abs(this.nameLengths[nameId] - length))
-			const rank = lengthDifference - this.overlaps[nameId] * (MAX_LENGTH_DIFFERENCE + 1)
-			const bucket = bucketsByRank.get(rank)
-			if (bucket) bucket.push(nameId)
-			else bucketsByRank.set(rank, [nameId])
+			const lengthDifference = Math.min(BUCKETS_PER_OVERLAP - 1, Math.abs(this.nameLengths[nameId] - length))
+			const rank = this.overlaps[nameId] * BUCKETS_PER_OVERLAP - lengthDifference
+			buckets[rank] ??= []
+			buckets[rank].push(nameId)
 		}
-		for (const [, bucket] of [...bucketsByRank].sort(([first], [second]) => first - second)) yield* bucket
+		for (let rank = buckets.length - 1; rank >= 0; rank--) {
+			const bucket = buckets[rank]
+			if (bucket) yield* bucket
+		}
 	}
 }

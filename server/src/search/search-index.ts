@@ -33,10 +33,10 @@ const SPELLING = { listTerms: listSpellingQueryTerms, minOverlapRatio: 0.34, sco
 const SOUND = { listTerms: listSoundQueryTerms, minOverlapRatio: 0.27, scoreName: scoreSound }
 /** The weights put a person's exact name below a title's prefix and above a title with a typo. */
 const MATCH_PASSES = [
-	{ ...SPELLING, field: 'title', weight: 1, maxCandidateCount: 80 },
-	{ ...SPELLING, field: 'person', weight: 0.76, maxCandidateCount: 15 },
-	{ ...SOUND, field: 'title', weight: 1, maxCandidateCount: 30 },
-	{ ...SOUND, field: 'person', weight: 0.92, maxCandidateCount: 8 }
+	{ ...SPELLING, field: 'title', weight: 1, minQueryLength: 1, maxCandidateCount: 80 },
+	{ ...SPELLING, field: 'person', weight: 0.76, minQueryLength: 3, maxCandidateCount: 15 },
+	{ ...SOUND, field: 'title', weight: 1, minQueryLength: 2, maxCandidateCount: 30 },
+	{ ...SOUND, field: 'person', weight: 0.92, minQueryLength: 4, maxCandidateCount: 8 }
 ] as const
 /** Prominence orders matches of one kind. It is smaller than the gap between an exact match and any other. */
 const PROMINENCE_BONUS = 2.5
@@ -120,7 +120,8 @@ export class SearchIndex {
 	/** Returns one hit for each matching name of each accepted title. */
 	private matchNames(query: AnalyzedText, acceptsTitle: TitlePredicate): SearchHit[] {
 		const hits: SearchHit[] = []
-		for (const { listTerms, scoreName, field, weight, ...limits } of MATCH_PASSES) {
+		for (const { listTerms, scoreName, field, weight, minQueryLength, ...limits } of MATCH_PASSES) {
+			if (query.joined.length < minQueryLength) continue
 			const { names, listNames } = this.fields[field]
 			const lookup = { ...limits, terms: listTerms(query), length: query.joinedStems.length, acceptsTitle }
 			for (const { name, titleIndexes } of names.findCandidates(lookup)) {
