@@ -87,6 +87,15 @@ describe('ranking', () => {
 		expect(searchTitles(index, 'dune 1984')).toMatchObject([{ year: 1984 }])
 	})
 
+	test('pages through title, person and sound matches in the order of one long page', () => {
+		const { index } = createCatalogue([{ titleAr: 'عمر' }, { titleEn: 'Drive', cast: ['Omar'] }, { titleEn: 'Omar' }])
+		const hits = []
+		for (let pageNumber = 0; pageNumber < 4; pageNumber++) {
+			hits.push(...index.searchTitles('omar', {}, { after: hits.at(-1), limit: 1 }))
+		}
+		expect(hits.map(hit => hit.titleId)).toEqual(['3', '2', '1'])
+	})
+
 	test('applies the filter before it limits the candidates', () => {
 		const films = Array.from({ length: 500 }, (_value, number) => ({ titleEn: `Night ${number}` }))
 		const { index } = createCatalogue([...films, { titleEn: 'A Very Long Night', type: 'series' }])

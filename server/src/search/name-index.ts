@@ -6,11 +6,11 @@ import { ensureCapacity, PostingLists } from './posting-lists.ts'
 /** A candidate shares at least this fraction of the number of terms that the best candidate shares. */
 const MIN_RELATIVE_OVERLAP = 0.55
 /** A lookup reads its rarest terms. Beyond the minimum, it stops before the postings exceed MAX_POSTING_COUNT. */
-const MIN_TERM_COUNT = 7
+const MIN_TERM_COUNT = 6
 const MAX_TERM_COUNT = 64
-const MAX_POSTING_COUNT = 10_000
-/** Names with equal overlap are ordered by the difference between their length and the query's, in this many steps. */
-const BUCKETS_PER_OVERLAP = 16
+const MAX_POSTING_COUNT = 8000
+/** Names with equal overlap are ordered by the difference between their length and the query's, up to this value. */
+const MAX_LENGTH_DIFFERENCE = 15
 
 export interface NameLookup {
 	terms: number[]
@@ -29,6 +29,13 @@ export interface NameCandidate {
 	titleIndexes: number[]
 }
 
+/** A bucket sort: groups `values` by a small non-negative integer rank and returns the groups in ascending order. */
+const groupByRank = (values: number[], getRank: (value: number) => number): number[][] => {
+	const groups: (number[] | undefined)[] = []
+	for (const value of values) (groups[getRank(value)] ??= []).push(value)
+	return groups.filter(group => group !== undefined)
+}
+
 /**
  * An inverted index from terms to distinct names, and from names to the titles that have or once had them.
  * It is append-only, so the caller checks that a title still has the name.
@@ -36,7 +43,7 @@ export interface NameCandidate {
 export class NameIndex {
 	private readonly names: string[] = []
 	private readonly idsByName = new Map<string, number>()
-	private readonly nameIdsByTerm = new PostingLists(16)
+	private readonly nameIdsByTerm = new PostingLists(32)
 	private readonly titleIndexesByNameId = new PostingLists(2)
 	private readonly nameCountsByTerm = new Int32Array(HASH_VALUE_COUNT)
 	private nameLengths: Int32Array = new Int32Array(0)
@@ -100,18 +107,12 @@ export class NameIndex {
 		return nameIds
 	}
 
-	/** Bucket-sorts `nameIds` by descending overlap, then by ascending difference from `length`. */
+	/** Yields `nameIds` by descending overlap, then by ascending difference from `length`. */
 	private *sortByOverlap(nameIds: number[], length: number): Generator<number> {
-		const buckets = new Array<number[] | undefined>((MAX_TERM_COUNT + 1) * BUCKETS_PER_OVERLAP)
-		for (const nameId of nameIds) {
-			const lengthDifference = Math.min(BUCKETS_PER_OVERLAP - 1, Math.abs(this.nameLengths[nameId] - length))
-			const rank = this.overlaps[nameId] * BUCKETS_PER_OVERLAP - lengthDifference
-			buckets[rank] ??= []
-			buckets[rank].push(nameId)
-		}
-		for (let rank = buckets.length - 1; rank >= 0; rank--) {
-			const bucket = buckets[rank]
-			if (bucket) yield* bucket
+		const getLengthDifference = (nameId: number): number =>
+			Math.min(MAX_LENGTH_DIFFERENCE, Math.abs(this.nameLengths[nameId] - length))
+		for (const equalOverlapIds of groupByRank(nameIds, nameId => this.overlaps[nameId]).reverse()) {
+			for (const equalLengthIds of groupByRank(equalOverlapIds, getLengthDifference)) yield* equalLengthIds
 		}
 	}
 }

@@ -1,11 +1,9 @@
 import type { CatalogueTitle, TitleChange } from '../catalogue/catalogue.types.ts'
 import { type AnalyzedText, analyzeText } from './analyze-text.ts'
-import { listSoundQueryTerms, listSpellingQueryTerms } from './index-terms.ts'
+import { MATCH_PASSES, type MatchPass } from './match-passes.ts'
 import { NameIndex } from './name-index.ts'
 import { ensureCapacity } from './posting-lists.ts'
 import { parseQualifiers } from './query-qualifiers.ts'
-import { scoreSound } from './sound-match.ts'
-import { scoreSpelling } from './spelling-match.ts'
 import { computeProminence, getFilterMask, getTitleMask, MAX_PROMINENCE, type TitleFilter } from './title-facets.ts'
 import { listAddedNames, listPersonNames, listTitleNames } from './title-names.ts'
 
@@ -29,19 +27,12 @@ export interface HitRange {
 
 type TitlePredicate = (titleIndex: number) => boolean
 
-const SPELLING = { listTerms: listSpellingQueryTerms, minOverlapRatio: 0.34, scoreName: scoreSpelling }
-const SOUND = { listTerms: listSoundQueryTerms, minOverlapRatio: 0.27, scoreName: scoreSound }
-/** The weights put a person's exact name below a title's prefix and above a title with a typo. */
-const MATCH_PASSES = [
-	{ ...SPELLING, field: 'title', weight: 1, minQueryLength: 1, maxCandidateCount: 80 },
-	{ ...SPELLING, field: 'person', weight: 0.76, minQueryLength: 3, maxCandidateCount: 15 },
-	{ ...SOUND, field: 'title', weight: 1, minQueryLength: 2, maxCandidateCount: 30 },
-	{ ...SOUND, field: 'person', weight: 0.92, minQueryLength: 4, maxCandidateCount: 8 }
-] as const
 /** Prominence orders matches of one kind. It is smaller than the gap between an exact match and any other. */
 const PROMINENCE_BONUS = 2.5
 /** Keeps a title that is literally named "Wonder Woman 1984" above a "Wonder Woman" of 1984. */
 const QUALIFIER_PENALTY = 3
+/** Candidates arrive closest first, so a pass ends once this many in a row have not matched. */
+const MAX_CONSECUTIVE_MISSES = 20
 
 const compareHits = (first: HitPosition, second: HitPosition): number =>
 	second.score - first.score || Number(first.titleId) - Number(second.titleId)
@@ -84,10 +75,20 @@ export class SearchIndex {
 		if (query.words.length === 0) return []
 		const acceptsTitle = this.createPredicate(filter)
 		const bestHitsByTitle = new Map<CatalogueTitle, SearchHit>()
-		for (const hit of [...this.matchNames(query, acceptsTitle), ...this.matchQualifiedNames(query, acceptsTitle)]) {
+		const addHit = (hit: SearchHit): void => {
 			if (hit.score > (bestHitsByTitle.get(hit.title)?.score ?? 0)) bestHitsByTitle.set(hit.title, hit)
 		}
-		return selectHits([...bestHitsByTitle.values()], range)
+
+		this.matchQualifiedNames(query, acceptsTitle).forEach(addHit)
+		let hits: SearchHit[] = []
+		for (const pass of MATCH_PASSES) {
+			// A pass is skipped when the range is already filled with hits that it cannot outscore.
+			const scoreToBeat = hits.length === range.limit ? hits[range.limit - 1].score : 0
+			if (pass.weight * pass.maxNameScore + PROMINENCE_BONUS < scoreToBeat) continue
+			this.matchNames(pass, query, acceptsTitle).forEach(addHit)
+			hits = selectHits([...bestHitsByTitle.values()], range)
+		}
+		return hits
 	}
 
 	/** Ranks every title that passes `filter` by prominence. */
@@ -118,21 +119,22 @@ export class SearchIndex {
 	}
 
 	/** Returns one hit for each matching name of each accepted title. */
-	private matchNames(query: AnalyzedText, acceptsTitle: TitlePredicate): SearchHit[] {
+	private matchNames(pass: MatchPass, query: AnalyzedText, acceptsTitle: TitlePredicate): SearchHit[] {
+		if (query.joined.length < pass.minQueryLength) return []
+		const { names, listNames } = this.fields[pass.field]
+		const lookup = { ...pass, terms: pass.listTerms(query), length: query.joinedStems.length, acceptsTitle }
 		const hits: SearchHit[] = []
-		for (const { listTerms, scoreName, field, weight, minQueryLength, ...limits } of MATCH_PASSES) {
-			if (query.joined.length < minQueryLength) continue
-			const { names, listNames } = this.fields[field]
-			const lookup = { ...limits, terms: listTerms(query), length: query.joinedStems.length, acceptsTitle }
-			for (const { name, titleIndexes } of names.findCandidates(lookup)) {
-				const nameScore = weight * scoreName(query, analyzeText(name))
-				if (nameScore <= 0) continue
-				for (const titleIndex of titleIndexes) {
-					const title = this.titles[titleIndex]
-					if (!listNames(title).includes(name)) continue
-					const score = nameScore + (PROMINENCE_BONUS * this.prominences[titleIndex]) / MAX_PROMINENCE
-					hits.push({ score, titleId: title.id, title, name })
-				}
+		let missCount = 0
+		for (const { name, titleIndexes } of names.findCandidates(lookup)) {
+			const nameScore = pass.weight * pass.scoreName(query, analyzeText(name))
+			missCount = nameScore > 0 ? 0 : missCount + 1
+			if (missCount === MAX_CONSECUTIVE_MISSES) break
+			if (nameScore <= 0) continue
+			for (const titleIndex of titleIndexes) {
+				const title = this.titles[titleIndex]
+				if (!listNames(title).includes(name)) continue
+				const score = nameScore + (PROMINENCE_BONUS * this.prominences[titleIndex]) / MAX_PROMINENCE
+				hits.push({ score, titleId: title.id, title, name })
 			}
 		}
 		return hits
@@ -146,7 +148,7 @@ export class SearchIndex {
 			const title = this.titles[titleIndex]
 			return (!type || title.type === type) && (!year || title.year === year) && acceptsTitle(titleIndex)
 		}
-		const hits = this.matchNames(analyzeText(text), isQualifiedTitle)
+		const hits = MATCH_PASSES.flatMap(pass => this.matchNames(pass, analyzeText(text), isQualifiedTitle))
 		return hits.map(hit => ({ ...hit, score: hit.score - QUALIFIER_PENALTY }))
 	}
 }

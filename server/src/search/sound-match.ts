@@ -2,7 +2,7 @@ import type { AnalyzedText } from './analyze-text.ts'
 import { EDIT_COST, getInsertionCost, listSpellings, type Spelling } from './transliteration-costs.ts'
 
 /** On the scale of scoreSpelling: a good transliteration ranks below a prefix and above a typo. */
-const WHOLE_NAME_SCORE = 72
+export const MAX_SOUND_SCORE = 72
 /** The cost of leaving out the first words of the name, and that of leaving out its end. */
 const SKIPPED_START_COST = 9
 const SKIPPED_END_COST = 8
@@ -84,5 +84,5 @@ export const scoreSound = (query: AnalyzedText, name: AnalyzedText): number => {
 	const costLimit = Math.min(MAX_COST_LIMIT, BASE_COST_LIMIT + COST_LIMIT_PER_LETTER * query.joined.length)
 	const alignQuery = query.script === 'latin' ? alignLatinQuery : alignArabicQuery
 	const cost = alignQuery(query, name, costLimit)
-	return cost <= costLimit ? WHOLE_NAME_SCORE - (MAX_PENALTY * cost) / costLimit : 0
+	return cost <= costLimit ? MAX_SOUND_SCORE - (MAX_PENALTY * cost) / costLimit : 0
 }

@@ -29,9 +29,12 @@ const FORMAL_READING = createReading({
 	r: 'ر r'
 })
 /** Egyptian and Levantine speech, and the other common values of ambiguous Latin spellings. */
-const COLLOQUIAL_READING = createReading({ '': 'ق', t: 'ث', d: 'th 4', s: 'c', x: 'x 8', sh: 'sh' }, FORMAL_READING)
+const COLLOQUIAL_READING = createReading(
+	{ '': 'ق', t: 'ث', d: 'th 4', s: 'c', x: 'x 8', sh: 'sh', ʃn: 'tion' },
+	FORMAL_READING
+)
 
-const SPELLING_PATTERN = /[cdgkpst]h|dj|\S/g
+const SPELLING_PATTERN = /[cdgkpst]h|dj|tion|\S/g
 /** A final "h" is written or omitted at will. Folding has also turned ة into ه. */
 const FINAL_H_PATTERN = /(?:ه|(?<=[aeiou])h)(?= |$)/g
 /** ة is pronounced "t" before the noun that it governs. */

@@ -1,9 +1,10 @@
 import { distance } from 'fastest-levenshtein'
 import type { AnalyzedText } from './analyze-text.ts'
 
-/** The base score of each kind of match, out of 100. */
+export const MAX_SPELLING_SCORE = 100
+/** The base score of each kind of match. */
 const SCORES = {
-	sameWords: 100,
+	sameWords: MAX_SPELLING_SCORE,
 	sameLetters: 97,
 	omittedArticle: 92,
 	prefix: 80,
