@@ -5,8 +5,10 @@ module.exports = {
 	plugins: [
 		// zod uses `export * as`, which the React Native preset does not transform.
 		'@babel/plugin-transform-export-namespace-from',
-		['module-resolver', { alias: aliases }],
+		['module-resolver', { alias: aliases, extensions: ['.ts', '.tsx'] }],
 		['react-native-unistyles/plugin', { root: 'src' }],
 		'react-native-worklets/plugin'
-	]
+	],
+	// Metro does not tree-shake, so this plugin rewrites Paper's imports to the components that are used.
+	env: { production: { plugins: ['react-native-paper/babel'] } }
 }

@@ -56,17 +56,8 @@ export function buildWorkspace(workspace) {
 
 /** Builds outside console/dist, because the server would publish the source maps from there. */
 export function buildConsole() {
-	const directory = createEmptyDirectory(path.join(OUTPUT_DIRECTORY, 'console'))
-	runCommand(
-		'console',
-		'npm',
-		'run',
-		'--silent',
-		'build',
-		'--',
-		'--sourcemap',
-		'--logLevel=warn',
-		`--outDir=${directory}`
-	)
+	const directory = path.join(OUTPUT_DIRECTORY, 'console')
+	const buildOptions = ['--sourcemap', '--logLevel=warn', '--emptyOutDir', `--outDir=${directory}`]
+	runCommand('console', 'npm', 'run', '--silent', 'build', '--', ...buildOptions)
 	return readScripts(directory)
 }
