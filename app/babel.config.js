@@ -8,7 +8,5 @@ module.exports = {
 		['module-resolver', { alias: aliases, extensions: ['.ts', '.tsx'] }],
 		['react-native-unistyles/plugin', { root: 'src' }],
 		'react-native-worklets/plugin'
-	],
-	// Metro does not tree-shake, so this plugin rewrites Paper's imports to the components that are used.
-	env: { production: { plugins: ['react-native-paper/babel'] } }
+	]
 }
