@@ -14,10 +14,9 @@ const ARTICLE_PATTERN = /^(ال|al-|el-)(?=.)/i
 const getInitials = (name: string): string => {
 	const words = name.replace(/^the\s+/i, '').split(/\s+/)
 	const initials = words.map(word => [...word.replace(ARTICLE_PATTERN, '')][0])
-	return initials
-		.slice(0, /^[a-z]/i.test(name) ? 2 : 1)
-		.join('')
-		.toUpperCase()
+	if (/^[a-z]/i.test(name)) return initials.slice(0, 2).join('').toUpperCase()
+	// An isolated heh looks like the digit five, so it takes its initial form.
+	return initials[0] === 'ه' ? 'هـ' : initials[0]
 }
 
 export const Avatar: FC<{ critic: CriticSummary; size?: number }> = ({ critic, size = 40 }) => {

@@ -50,13 +50,13 @@ export const TitleScreen: FC<ScreenProps<'Title'>> = ({ route }) => {
 					<View style={styles.columns}>
 						<View style={styles.column}>
 							<TitleReviews reviews={title.reviews} />
+							<ExpertSection title={title} />
 							{title.ratingCount > 0 && <TitleBreakdown breakdown={title.breakdown} />}
 						</View>
 						<View style={styles.column}>
 							<TitleOffers offers={title.offers} />
 							<TitleShowtimes showtimes={title.showtimes} />
 							<TitleAbout title={title} />
-							<ExpertSection title={title} />
 						</View>
 					</View>
 				</View>
