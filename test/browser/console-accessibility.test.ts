@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest'
-import { listSeriousViolations } from '../support/console-browser.ts'
+import { listSeriousViolations } from '../support/accessibility.ts'
 import { CONSOLE_SCENES, startConsoleScenes } from '../support/console-scenes.ts'
 
 /** The pages share their components, so each page is checked in one of these variants. */

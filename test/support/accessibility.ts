@@ -7,7 +7,7 @@ const CONTROL_SELECTOR =
 export async function listSeriousViolations(page) {
 	const { violations } = await new AxeBuilder({ page })
 		.setLegacyMode()
-		.options({ resultTypes: ['violations'] })
+		.options({ preload: false, resultTypes: ['violations'] })
 		.analyze()
 	return violations
 		.filter(({ impact }) => impact === 'serious' || impact === 'critical')

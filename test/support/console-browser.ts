@@ -3,7 +3,6 @@ import { mkdtemp, rm } from 'node:fs/promises'
 import { tmpdir } from 'node:os'
 import path from 'node:path'
 import { promisify } from 'node:util'
-import AxeBuilder from '@axe-core/playwright'
 import { afterAll } from 'vitest'
 import { I18N_PROVIDERS } from '../../console/src/i18n/providers.ts'
 import { startTestBrowser } from './test-browser.ts'
@@ -61,11 +60,4 @@ export async function typeFields(page, values) {
 		if (index > 0) await page.keyboard.press('Tab')
 		await page.keyboard.type(value)
 	}
-}
-
-export async function listSeriousViolations(page) {
-	const { violations } = await new AxeBuilder({ page }).setLegacyMode().options({ preload: false }).analyze()
-	return violations
-		.filter(violation => ['serious', 'critical'].includes(violation.impact))
-		.flatMap(violation => violation.nodes.map(node => `${violation.id}: ${node.html} ${node.failureSummary}`))
 }

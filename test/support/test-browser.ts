@@ -10,7 +10,8 @@ import { createApiProxy } from '../../dev/preview-config.ts'
 
 export const expect = playwrightExpect.configure({ timeout: 20_000 })
 
-const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome']
+/** The headless shell is preferred because it opens a page in a fraction of the time. */
+const CHROMIUM_NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome']
 /** Notices about conditions that tests cause on purpose: a failed request, and the reduced-motion setting. */
 const EXPECTED_LOG_PATTERN = /^(Failed to load resource|\[Reanimated\] Reduced motion setting is enabled)/
 
