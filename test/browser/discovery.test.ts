@@ -34,7 +34,7 @@ test('acceptance check 6: a Netflix offer opens its web URL when the app is not 
 	const title = await createTitle()
 	const offer = await createOffer({ titleId: title.id, country: 'SA' })
 	const { page, openedUrls } = await openTitle(title)
-	await page.getByRole('button', { name: 'Watch on Netflix' }).click()
+	await page.getByRole('button', { name: 'Open in Netflix' }).click()
 	await expect.poll(() => openedUrls).toEqual([offer.webUrl])
 })
 
@@ -42,7 +42,7 @@ test('an offer with no usable link shows "Not available to open"', async () => {
 	const title = await createTitle()
 	await createOffer({ titleId: title.id, webUrl: null })
 	const { page } = await openTitle(title)
-	await page.getByRole('button', { name: 'Watch on Netflix' }).click()
+	await page.getByRole('button', { name: 'Open in Netflix' }).click()
 	await expect(page.getByRole('alert')).toHaveText('Not available to open')
 })
 

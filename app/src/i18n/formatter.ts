@@ -16,6 +16,7 @@ import { i18n } from './i18n'
 
 const MINUTE_MS = 60_000
 const MAX_RELATIVE_DAYS = 14
+const NO_BREAK_SPACE = '\u00A0'
 
 export interface Formatter {
 	language: Language
@@ -82,6 +83,7 @@ const createFormatter = (language: Language): Formatter => {
 			return [hours > 0 && t('runtimeHours', { hours }), minutes > 0 && t('runtimeMinutes', { minutes })]
 				.filter(Boolean)
 				.join(' ')
+				.replaceAll(' ', NO_BREAK_SPACE)
 		},
 		formatDate: value => {
 			const date = parseLocalDate(value)

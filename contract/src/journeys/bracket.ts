@@ -1,6 +1,5 @@
 export const BRACKET_SIZE = 8
 export const MATCH_COUNT = BRACKET_SIZE - 1
-export const FIRST_ROUND_MATCH_COUNT = BRACKET_SIZE / 2
 
 /**
  * Returns the two title ids of the next match, or null when the bracket is complete.

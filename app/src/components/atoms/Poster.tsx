@@ -1,6 +1,7 @@
 import { useFormatter } from '@i18n'
 import type { TitleSummary } from '@sahra/contract'
 import { getTitleArtwork } from '@theme'
+import { clamp } from 'es-toolkit/math'
 import { type FC, useState } from 'react'
 import { Image, View } from 'react-native'
 import { StyleSheet } from 'react-native-unistyles'
@@ -12,6 +13,8 @@ export const POSTER_HEIGHT_RATIO = 1.5
 const MIN_WIDTH_FOR_NAME = 56
 /** The approximate advance of a bold glyph, as a fraction of the font size. */
 const GLYPH_WIDTH_RATIO = 0.6
+const MIN_LINE_LENGTH = 9
+const MAX_LINE_LENGTH = 18
 
 interface Props {
 	title: Pick<TitleSummary, 'titleAr' | 'titleEn' | 'tone' | 'posterUrl' | 'appRating'>
@@ -19,10 +22,12 @@ interface Props {
 	hasScore?: boolean
 }
 
-/** Returns the largest font size at which the longest word fits one line and the name fits about two. */
+/** Returns the largest font size at which the longest word fits one line and the name fits two or three. */
 const getNameFontSize = (name: string, posterWidth: number): number => {
 	const longestWordLength = Math.max(...name.split(' ').map(word => word.length))
-	const lineLength = Math.min(Math.max(longestWordLength, name.length / 1.7, 9), 18)
+	// Lines break between words, so two lines hold about 1.7 lines of text and three about 2.4.
+	const wrappedLineLength = name.length <= 22 ? name.length / 1.7 : Math.max(name.length / 2.4, 13)
+	const lineLength = clamp(Math.max(longestWordLength, wrappedLineLength), MIN_LINE_LENGTH, MAX_LINE_LENGTH)
 	return Math.round((posterWidth * 0.86) / (lineLength * GLYPH_WIDTH_RATIO))
 }
 

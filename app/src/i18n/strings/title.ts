@@ -20,6 +20,7 @@ export const title = {
 		book: 'احجز',
 		bookAt: 'احجز في {{cinema}}',
 		about: 'عن العمل',
+		notFoundHint: 'ربما حُذف أو تغيّر رابطه. جرّب البحث عنه.',
 		directors: 'إخراج',
 		cast: 'بطولة',
 		breakdown: {
@@ -40,7 +41,7 @@ export const title = {
 		allReviews: 'All reviews ({{total}})',
 		streaming: 'Where to stream',
 		noOffers: 'Not streaming in {{country}} right now. Add it to your watchlist to come back to it.',
-		watchOn: 'Watch on {{service}}',
+		watchOn: 'Open in {{service}}',
 		myService: 'One of your services',
 		cinemas: 'In cinemas',
 		comingSoon: 'Coming soon',
@@ -48,6 +49,7 @@ export const title = {
 		book: 'Book',
 		bookAt: 'Book at {{cinema}}',
 		about: 'About',
+		notFoundHint: 'It may have been removed, or the link has changed. Try searching for it.',
 		directors: 'Directed by',
 		cast: 'Cast',
 		breakdown: {

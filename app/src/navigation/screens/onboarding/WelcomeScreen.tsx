@@ -39,6 +39,7 @@ export const WelcomeScreen: FC<OnboardingScreenProps<'Welcome'>> = ({ navigation
 							key={language}
 							label={t(`languageNames.${language}`)}
 							variant={language === currentLanguage ? 'primary' : 'secondary'}
+							style={styles.language}
 							onPress={() => {
 								dispatch(languageSelected(language))
 								navigation.navigate('Country')
@@ -63,5 +64,6 @@ const styles = StyleSheet.create((theme, runtime) => ({
 		backgroundColor: theme.colors.nightTop
 	},
 	name: { fontSize: 48, lineHeight: 80 },
-	languages: { gap: theme.space.sm }
+	languages: { flexDirection: 'row', flexWrap: 'wrap', gap: theme.space.sm },
+	language: { flexGrow: 1, minWidth: '45%' }
 }))
