@@ -4,7 +4,7 @@ import { DAY_MS } from '../../server/src/platform/clock.ts'
 import { trainTasteModel } from '../../server/src/recommendations/model/train-taste-model.ts'
 import { selectTopTitles } from '../../server/src/recommendations/ranking/ranking.ts'
 import { Recommender } from '../../server/src/recommendations/ranking/recommender.ts'
-import { createViewerTaste } from '../../server/src/recommendations/ranking/viewer.ts'
+import { createTasteSeeds } from '../../server/src/recommendations/ranking/viewer.ts'
 
 export const TODAY = Date.parse('2026-06-30') / DAY_MS
 
@@ -14,7 +14,6 @@ export const createScore = (criticId, score, values = {}) => ({
 	criticId,
 	score,
 	weight: 1,
-	publishedAtMs: 0,
 	...values
 })
 
@@ -51,9 +50,11 @@ export function createRecommender(titleValues, sequences = []) {
 
 /** Creates a viewer in Saudi Arabia. `ratings` holds `[titleIndex, stars]` pairs, newest first. */
 export function createViewer({ ratings = [], ...values } = {}) {
-	const history = ratings.map(([titleIndex, rating]) => ({ titleIndex, rating, isSeen: true, isNotInterested: false }))
+	const history = ratings.map(([titleIndex, rating]) => ({ titleIndex, rating, isSeen: true }))
 	return {
-		...createViewerTaste(history, TODAY),
+		...createTasteSeeds(history),
+		lastLikedDay: TODAY,
+		excludedIndexes: Int32Array.from(history, entry => entry.titleIndex),
 		country: 'SA',
 		followedCriticIds: [],
 		serviceIds: [],

@@ -10,7 +10,8 @@ import {
 	createScore,
 	createSequence,
 	createViewer,
-	formatPastDate
+	formatPastDate,
+	TODAY
 } from '../support/recommender.ts'
 
 /** The score of an old, unreviewed title for a viewer with no history. */
@@ -47,11 +48,7 @@ test.each([
 	['a cinema release 90 days ago', { releaseDate: formatPastDate(90) }, 0.5],
 	['a release year that began 180 days ago', { year: 2026 }, 0.25],
 	['a future release', { releaseDate: formatPastDate(-30) }, 1],
-	[
-		'a review 270 days ago',
-		{ scores: [createScore('1', 5, { publishedAtMs: Date.parse(formatPastDate(270)) })] },
-		0.125
-	],
+	['a review 270 days ago', { scores: [createScore('1', 5)], lastScoreDay: TODAY - 270 }, 0.125],
 	['an arrival later than the release', { year: 2026, offers: [createOffer({ addedAt: formatPastDate(90) })] }, 0.5],
 	['an arrival in another country', { offers: [createOffer({ country: 'EG', addedAt: formatPastDate(0) })] }, 0]
 ])('recency of %s', (_name, titleValues, expected) => {

@@ -3,6 +3,7 @@ import { Inject, Injectable } from '@nestjs/common'
 import { InjectRepository } from '@nestjs/typeorm'
 import type { SignInLocale, SignInResult, TokenPair } from '@sahra/contract'
 import { LessThanOrEqual, MoreThan, Repository } from 'typeorm'
+import { PreparedStatements } from '../database/prepared-statements.ts'
 import { ApiError, UNAUTHORIZED } from '../http/api-error.ts'
 import type { AuthenticatedUser } from '../http/api-request.ts'
 import { JobsService } from '../jobs/jobs.service.ts'
@@ -44,6 +45,7 @@ export class SessionsService {
 	constructor(
 		@Inject(SETTINGS) private readonly settings: Settings,
 		@InjectRepository(SessionEntity) private readonly sessions: Repository<SessionEntity>,
+		private readonly statements: PreparedStatements,
 		private readonly users: UsersService,
 		private readonly clock: Clock,
 		jobs: JobsService
@@ -78,11 +80,11 @@ export class SessionsService {
 	async authenticateToken(sessionToken: string): Promise<AuthenticatedUser> {
 		const now = this.clock.now()
 		const sessionTokenHash = hashToken(sessionToken)
-		const [row] = await this.sessions.query<SessionUserRow[]>(SESSION_USER_QUERY, [sessionTokenHash, now])
+		const [row] = await this.statements.query<SessionUserRow[]>(SESSION_USER_QUERY, [sessionTokenHash, now])
 		if (!row) throw new ApiError(UNAUTHORIZED)
 		if (row.isRotationUnconfirmed) await this.sessions.update({ sessionTokenHash }, { previousRefreshTokenHash: null })
 		const { sessionId, followedCriticIds, libraryVersion } = row
-		return { ...mapUser(row, now), sessionId, followedCriticIds, libraryVersion }
+		return { sessionId, followedCriticIds, libraryVersion, ...mapUser(row, now) }
 	}
 
 	async deleteSession(sessionId: string): Promise<void> {

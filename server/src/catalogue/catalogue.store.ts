@@ -9,7 +9,7 @@ import type { CatalogueCritic, CatalogueTitle, TitleChange } from './catalogue.t
 
 const POLL_INTERVAL_MS = 500
 /** Bounds the time that one batch occupies the event loop. */
-const LOAD_BATCH_SIZE = 500
+const LOAD_BATCH_SIZE = 200
 /** The change log is retained for a day, so a process that has not synchronized for this long reloads everything. */
 const MAX_SNAPSHOT_AGE_MS = 12 * HOUR_MS
 
@@ -24,7 +24,9 @@ export class CatalogueStore implements OnModuleInit, OnModuleDestroy {
 	criticsById: ReadonlyMap<string, CatalogueCritic> = new Map()
 
 	private readonly logger = new Logger(CatalogueStore.name)
-	private readonly indexesByTitleId = new Map<string, number>()
+	/** Ids are nearly consecutive, so an array is smaller and faster than a map. */
+	private readonly indexesByTitleId: (number | undefined)[] = []
+	private assignedIndexCount = 0
 	private readonly listeners: ((changes: TitleChange[]) => void)[] = []
 	private readonly mutex = new Mutex()
 	private snapshot: string | null = null
@@ -62,7 +64,7 @@ export class CatalogueStore implements OnModuleInit, OnModuleDestroy {
 
 	/** Returns the title with `titleId`, or the title that it was merged into. */
 	findTitle(titleId: string): CatalogueTitle | undefined {
-		const index = this.indexesByTitleId.get(titleId)
+		const index = this.indexesByTitleId[Number(titleId)]
 		const title = index === undefined ? undefined : this.titles[index]
 		return title?.mergedIntoId ? this.findTitle(title.mergedIntoId) : title
 	}
@@ -70,6 +72,14 @@ export class CatalogueStore implements OnModuleInit, OnModuleDestroy {
 	/** Like findTitle, but also finds a title that another process has just created. Throws a 404. */
 	async requireTitle(titleId: string): Promise<CatalogueTitle> {
 		return this.requireRecord(() => this.findTitle(titleId))
+	}
+
+	/** Returns the CatalogueTitle.index of each of `titleIds` without reading the titles, so merges are not followed. */
+	async requireTitleIndexes(titleIds: number[]): Promise<number[]> {
+		return this.requireRecord(() => {
+			const indexes = titleIds.map(titleId => this.indexesByTitleId[titleId])
+			return indexes.every(index => index !== undefined) ? indexes : undefined
+		})
 	}
 
 	async requireCritic(criticId: string): Promise<CatalogueCritic> {
@@ -100,7 +110,9 @@ export class CatalogueStore implements OnModuleInit, OnModuleDestroy {
 	}
 
 	private async requireRecord<Value>(findRecord: () => Value | undefined): Promise<Value> {
-		if (!findRecord()) await this.applyChanges()
+		const loadedRecord = findRecord()
+		if (loadedRecord) return loadedRecord
+		await this.applyChanges()
 		const record = findRecord()
 		if (!record) throw new ApiError(NOT_FOUND)
 		return record
@@ -114,8 +126,6 @@ export class CatalogueStore implements OnModuleInit, OnModuleDestroy {
 	}
 
 	private assignIndex(titleId: string): number {
-		const index = this.indexesByTitleId.get(titleId) ?? this.indexesByTitleId.size
-		this.indexesByTitleId.set(titleId, index)
-		return index
+		return (this.indexesByTitleId[Number(titleId)] ??= this.assignedIndexCount++)
 	}
 }

@@ -5,7 +5,6 @@ export interface CatalogueScore {
 	criticId: string
 	score: number
 	weight: number
-	publishedAtMs: number
 }
 
 export interface CatalogueOffer {
@@ -27,6 +26,8 @@ export interface CatalogueTitle extends Omit<Title, 'services' | 'ratingCount'> 
 	isRemoved: boolean
 	mergedIntoId: string | null
 	scores: CatalogueScore[]
+	/** The epoch day on which the newest of `scores` was published. */
+	lastScoreDay: number | null
 	offers: CatalogueOffer[]
 }
 

@@ -5,12 +5,23 @@ import { Repository } from 'typeorm'
 import { z } from 'zod'
 import { CatalogueStore } from '../catalogue/catalogue.store.ts'
 import type { CatalogueCritic, CatalogueTitle } from '../catalogue/catalogue.types.ts'
+import { PreparedStatements } from '../database/prepared-statements.ts'
 import type { AuthenticatedUser } from '../http/api-request.ts'
 import { createPage, decodeCursor } from '../http/cursor.ts'
 import { Clock } from '../platform/clock.ts'
 import { ReviewsService } from '../reviews/reviews.service.ts'
 import { computeAgreement, type SharedTitle } from './agreement.ts'
 import { FollowEntity } from './follow.entity.ts'
+
+/** One row of index-aligned arrays, which parses several times faster than a row per rating. */
+const RATINGS_QUERY = `
+	SELECT coalesce(json_agg(title_id), '[]') AS "titleIds", json_agg(rating) AS ratings
+	FROM library_entries WHERE user_id = $1 AND rating IS NOT NULL`
+
+interface RatingsRow {
+	titleIds: number[]
+	ratings: number[]
+}
 
 const compareByAgreement = (first: Critic, second: Critic): number =>
 	(second.agreement.percent ?? -1) - (first.agreement.percent ?? -1) || second.reviewCount - first.reviewCount
@@ -21,6 +32,7 @@ export class CriticsService {
 
 	constructor(
 		@InjectRepository(FollowEntity) private readonly follows: Repository<FollowEntity>,
+		private readonly statements: PreparedStatements,
 		private readonly catalogue: CatalogueStore,
 		private readonly reviews: ReviewsService,
 		private readonly clock: Clock
@@ -36,7 +48,7 @@ export class CriticsService {
 	/** Lists critics, verified Experts and anyone the user follows, highest agreement first. */
 	async listCritics(user: AuthenticatedUser, { cursor, limit }: PageQuery): Promise<Page<Critic>> {
 		const offset = cursor ? decodeCursor(z.int().min(0), cursor) : 0
-		const sharedTitles = await this.groupSharedTitlesByCritic(user)
+		const sharedTitles = await this.groupSharedTitlesByCritic(user, [...this.catalogue.criticsById.keys()])
 		const critics = [...this.catalogue.criticsById.values()]
 			.map(critic => this.mapCritic(user, critic, sharedTitles))
 			.filter(critic => !critic.isExpertUser || critic.isVerifiedExpert || critic.followed)
@@ -47,7 +59,7 @@ export class CriticsService {
 	async getProfile(user: AuthenticatedUser, criticId: string, query: PageQuery): Promise<CriticProfile> {
 		const critic = await this.catalogue.requireCritic(criticId)
 		const [sharedTitles, page] = await Promise.all([
-			this.groupSharedTitlesByCritic(user),
+			this.groupSharedTitlesByCritic(user, [criticId]),
 			this.reviews.listReviewPage(user, [criticId], query)
 		])
 		return { ...page, critic: this.mapCritic(user, critic, sharedTitles) }
@@ -66,17 +78,16 @@ export class CriticsService {
 		await this.follows.delete({ userId, criticId })
 	}
 
-	private async groupSharedTitlesByCritic(user: AuthenticatedUser): Promise<Map<string, SharedTitle[]>> {
-		const ratings = await this.follows.query<{ titleId: string; stars: number }[]>(
-			'SELECT title_id AS "titleId", rating AS stars FROM library_entries WHERE user_id = $1 AND rating IS NOT NULL',
-			[user.id]
-		)
-		const sharedTitlesByCriticId = new Map<string, SharedTitle[]>()
-		for (const { titleId, stars } of ratings) {
-			for (const { criticId, score } of this.catalogue.findTitle(titleId)?.scores ?? []) {
-				const sharedTitles = sharedTitlesByCriticId.get(criticId) ?? []
-				sharedTitles.push({ score, stars })
-				sharedTitlesByCriticId.set(criticId, sharedTitles)
+	private async groupSharedTitlesByCritic(
+		user: AuthenticatedUser,
+		criticIds: string[]
+	): Promise<Map<string, SharedTitle[]>> {
+		const [{ titleIds, ratings }] = await this.statements.query<[RatingsRow]>(RATINGS_QUERY, [user.id])
+		const titleIndexes = await this.catalogue.requireTitleIndexes(titleIds)
+		const sharedTitlesByCriticId = new Map(criticIds.map(criticId => [criticId, [] as SharedTitle[]]))
+		for (const [position, titleIndex] of titleIndexes.entries()) {
+			for (const { criticId, score } of this.catalogue.titles[titleIndex].scores) {
+				sharedTitlesByCriticId.get(criticId)?.push({ score, stars: ratings[position] })
 			}
 		}
 		return sharedTitlesByCriticId

@@ -3,13 +3,14 @@ import { MIGRATIONS } from '../migrations/index.ts'
 import { StartupError } from '../platform/startup-error.ts'
 import { SnakeCaseNamingStrategy } from './snake-case-naming-strategy.ts'
 
+export const CONNECTION_TIMEOUT_MS = 10_000
 const MIGRATION_LOCK_NAME = 'sahra:migrations'
 
 export const createDataSourceOptions = (databaseUrl: string): DataSourceOptions => ({
 	type: 'postgres',
 	url: databaseUrl,
 	poolSize: 12,
-	connectTimeoutMS: 10_000,
+	connectTimeoutMS: CONNECTION_TIMEOUT_MS,
 	installExtensions: false,
 	namingStrategy: new SnakeCaseNamingStrategy(),
 	migrations: MIGRATIONS

@@ -1,7 +1,7 @@
 import { Injectable } from '@nestjs/common'
 import { FREE_RUNS_PER_MONTH, hasTier, type JourneyQuota, type JourneyStatus, type User } from '@sahra/contract'
-import { DataSource } from 'typeorm'
 import { getErrorCode, UNIQUE_VIOLATION } from '../database/database-errors.ts'
+import { PreparedStatements } from '../database/prepared-statements.ts'
 import { Clock } from '../platform/clock.ts'
 import { getLocalDate } from '../recommendations/local-date.ts'
 import type { JourneyRunEntity } from './journey-run.entity.ts'
@@ -49,14 +49,14 @@ const mapQuota = (user: User, { runCount, resetsOn }: UsageRow): JourneyQuota =>
 @Injectable()
 export class JourneyQuotaService {
 	constructor(
-		private readonly dataSource: DataSource,
+		private readonly statements: PreparedStatements,
 		private readonly clock: Clock
 	) {}
 
 	async getStatus(user: User): Promise<JourneyStatus> {
 		const now = this.clock.now()
 		const { month } = getLocalDate(now, user.country)
-		const [row] = await this.dataSource.query<[StatusRow]>(STATUS_QUERY, [user.id, now, month])
+		const [row] = await this.statements.query<[StatusRow]>(STATUS_QUERY, [user.id, now, month])
 		const isActive = row.id !== null && getRunState(row, now) === 'started'
 		return { ...mapQuota(user, row), activeRunId: isActive ? row.id : null }
 	}
@@ -67,7 +67,7 @@ export class JourneyQuotaService {
 		const chargeValues = [user.id, run.startedAt, month, monthEndsAt, getRunLimit(user)]
 		const runValues = [run.id, run.mood, run.filters, run.candidates]
 		try {
-			const [row] = await this.dataSource.query<UsageRow[]>(INSERT_RUN_QUERY, [...chargeValues, ...runValues])
+			const [row] = await this.statements.query<UsageRow[]>(INSERT_RUN_QUERY, [...chargeValues, ...runValues])
 			return row ? mapQuota(user, row) : null
 		} catch (error) {
 			if (getErrorCode(error) === UNIQUE_VIOLATION) return null

@@ -1,7 +1,7 @@
 import { Injectable } from '@nestjs/common'
 import { BRACKET_SIZE, type Country, type JourneyTitle, type Mood, type RecommendedTitle } from '@sahra/contract'
-import { DataSource } from 'typeorm'
 import { CatalogueStore } from '../catalogue/catalogue.store.ts'
+import { PreparedStatements } from '../database/prepared-statements.ts'
 import type { AuthenticatedUser } from '../http/api-request.ts'
 import { AvailabilityService } from '../listings/availability.service.ts'
 import { addMilliseconds, Clock, DAY_MS } from '../platform/clock.ts'
@@ -36,7 +36,7 @@ export interface CandidateContext {
 @Injectable()
 export class JourneyTitlesService {
 	constructor(
-		private readonly dataSource: DataSource,
+		private readonly statements: PreparedStatements,
 		private readonly catalogue: CatalogueStore,
 		private readonly recommender: Recommender,
 		private readonly viewers: ViewerLoader,
@@ -55,7 +55,7 @@ export class JourneyTitlesService {
 		const since = addMilliseconds(this.clock.now(), -LOSER_DEMOTION_MS)
 		const [viewer, recentRuns] = await Promise.all([
 			this.viewers.loadViewer(user),
-			this.dataSource.query<Pick<JourneyRunEntity, 'candidates' | 'picks'>[]>(RECENT_RUNS_QUERY, [user.id, since])
+			this.statements.query<Pick<JourneyRunEntity, 'candidates' | 'picks'>[]>(RECENT_RUNS_QUERY, [user.id, since])
 		])
 		return { viewer, recentLoserIds: new Set(recentRuns.flatMap(listLoserIds)) }
 	}
@@ -91,14 +91,14 @@ export class JourneyTitlesService {
 	async addDetails(user: AuthenticatedUser, titles: RecommendedTitle[]): Promise<JourneyTitle[]> {
 		const titleIds = titles.map(title => title.id)
 		const [synopses, reviews, offers] = await Promise.all([
-			this.dataSource.query<Pick<JourneyTitle, 'synopsisAr' | 'synopsisEn'>[]>(SYNOPSES_QUERY, [titleIds]),
-			this.reviews.listTitleReviews(user, titleIds),
+			this.statements.query<Pick<JourneyTitle, 'synopsisAr' | 'synopsisEn'>[]>(SYNOPSES_QUERY, [titleIds]),
+			this.reviews.listTitleReviews(user, titleIds, MAX_REVIEWS_PER_TITLE),
 			this.availability.listOffers(titleIds, user.country, user.serviceIds)
 		])
 		return titles.map((title, position) => ({
 			...title,
 			...synopses[position],
-			reviews: reviews.filter(review => review.titleId === title.id).slice(0, MAX_REVIEWS_PER_TITLE),
+			reviews: reviews.filter(review => review.titleId === title.id),
 			offers: offers.filter(offer => offer.titleId === title.id)
 		}))
 	}

@@ -1,6 +1,6 @@
 import { LIBRARY_FIELDS, type LibraryEntry, LIST_DATE_FIELDS } from '@sahra/contract'
 import { snakeCase } from 'es-toolkit/string'
-import type { EntityManager } from 'typeorm'
+import type { PreparedStatements } from '../database/prepared-statements.ts'
 
 export type LibraryRow = Omit<LibraryEntry, 'title'>
 export type VersionedLibraryRow = LibraryRow & { version: number }
@@ -39,12 +39,12 @@ const UPSERT_ROWS = `
  * been merged, or when the stored row's version exceeds `maxVersion`.
  */
 export const upsertLibraryRows = async (
-	manager: EntityManager,
+	executor: Pick<PreparedStatements, 'query'>,
 	rows: LibraryRow[],
 	maxVersion = Number.MAX_SAFE_INTEGER
 ): Promise<number> => {
 	if (rows.length === 0) return 0
 	const titleIds = rows.map(row => row.titleId)
-	const writtenRows = await manager.query<unknown[]>(UPSERT_ROWS, [JSON.stringify(rows), titleIds, maxVersion])
+	const writtenRows = await executor.query<unknown[]>(UPSERT_ROWS, [JSON.stringify(rows), titleIds, maxVersion])
 	return writtenRows.length
 }

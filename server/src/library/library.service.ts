@@ -11,9 +11,9 @@ import {
 } from '@sahra/contract'
 import { chunk } from 'es-toolkit/array'
 import { mapValues } from 'es-toolkit/object'
-import { DataSource } from 'typeorm'
 import { CatalogueStore } from '../catalogue/catalogue.store.ts'
 import { mapTitleSummary } from '../catalogue/title.mapper.ts'
+import { PreparedStatements } from '../database/prepared-statements.ts'
 import type { AuthenticatedUser } from '../http/api-request.ts'
 import { Clock } from '../platform/clock.ts'
 import { type LibraryRow, SELECT_LIBRARY_ROWS, upsertLibraryRows, type VersionedLibraryRow } from './library-rows.ts'
@@ -35,7 +35,7 @@ const isSameState = (first: LibraryState, second: LibraryState): boolean =>
 @Injectable()
 export class LibraryService {
 	constructor(
-		private readonly dataSource: DataSource,
+		private readonly statements: PreparedStatements,
 		private readonly catalogue: CatalogueStore,
 		private readonly clock: Clock
 	) {}
@@ -69,7 +69,7 @@ export class LibraryService {
 
 		const rows = [...mergedRows.values()]
 		const changedRows = rows.filter(row => !isSameState(row, storedRows.get(row.titleId) ?? EMPTY_LIBRARY_STATE))
-		const writtenRowCount = await upsertLibraryRows(this.dataSource.manager, changedRows, maxVersion)
+		const writtenRowCount = await upsertLibraryRows(this.statements, changedRows, maxVersion)
 		if (writtenRowCount === changedRows.length) return rows
 
 		// Another writer changed an entry or merged a title after the read. The merge is idempotent, so it is repeated.
@@ -82,7 +82,7 @@ export class LibraryService {
 		userId: string,
 		titleIds: string[]
 	): Promise<{ storedRows: Map<string, LibraryRow>; maxVersion: number }> {
-		const rows = await this.dataSource.query<VersionedLibraryRow[]>(
+		const rows = await this.statements.query<VersionedLibraryRow[]>(
 			`${SELECT_LIBRARY_ROWS} WHERE user_id = $1 AND title_id = ANY($2)`,
 			[userId, titleIds]
 		)

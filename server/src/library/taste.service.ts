@@ -1,6 +1,6 @@
 import { Injectable } from '@nestjs/common'
 import type { Page, Taste, TitleSummary } from '@sahra/contract'
-import { partition, zip } from 'es-toolkit/array'
+import { zip } from 'es-toolkit/array'
 import { LRUCache } from 'lru-cache'
 import { DataSource } from 'typeorm'
 import { CatalogueStore } from '../catalogue/catalogue.store.ts'
@@ -8,6 +8,7 @@ import type { CatalogueTitle } from '../catalogue/catalogue.types.ts'
 import { mapTitleSummary } from '../catalogue/title.mapper.ts'
 import type { AuthenticatedUser } from '../http/api-request.ts'
 import { HOUR_MS } from '../platform/clock.ts'
+import { TopList } from '../recommendations/ranking/top-list.ts'
 import { computeTaste } from './taste.ts'
 
 const TOP_TITLE_COUNT = 4
@@ -66,12 +67,13 @@ export class TasteService {
 	/** Ranks by viewers plus critics, and alternates Arabic-language titles with the others. */
 	private rankWellKnownTitles(viewerCounts: Map<string, number>): CatalogueTitle[] {
 		const { titles } = this.catalogue
-		const audienceSizes = titles.map(title => (viewerCounts.get(title.id) ?? 0) + title.scores.length)
-		const rankedTitles = titles
-			.filter(title => !title.isRemoved)
-			.sort((first, second) => audienceSizes[second.index] - audienceSizes[first.index])
-		const rankings = partition(rankedTitles, title => title.originalLanguage === 'ar')
-		return zip(...rankings.map(ranking => ranking.slice(0, WELL_KNOWN_TITLE_COUNT)))
+		const arabicRanking = new TopList(WELL_KNOWN_TITLE_COUNT)
+		const otherRanking = new TopList(WELL_KNOWN_TITLE_COUNT)
+		for (const { index, id, isRemoved, originalLanguage, scores } of titles) {
+			const ranking = originalLanguage === 'ar' ? arabicRanking : otherRanking
+			if (!isRemoved) ranking.add(index, (viewerCounts.get(id) ?? 0) + scores.length)
+		}
+		return zip(...[arabicRanking, otherRanking].map(({ items }) => items.map(({ index }) => titles[index])))
 			.flat()
 			.filter(Boolean)
 	}

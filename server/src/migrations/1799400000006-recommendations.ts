@@ -28,12 +28,16 @@ export class Recommendations1799400000006 implements MigrationInterface {
 
 			-- Library entries as ranking and training read them. A favourite, a like or a watch implies a rating.
 			CREATE VIEW taste_signals AS
-				SELECT user_id, title_id, version, not_interested, watched OR rating IS NOT NULL AS is_seen,
+				SELECT user_id, title_id, not_interested, watched OR rating IS NOT NULL AS is_seen,
 					coalesce(rating, CASE
 						WHEN not_interested THEN NULL WHEN favourite THEN 5 WHEN liked THEN 4.5 WHEN watched THEN 3::real
 					END) AS rating,
 					coalesce(rated_at, greatest(watched_at, liked_at)) AS occurred_at
 				FROM library_entries;
+			-- Covers the view, newest first, so that reading a large library does not visit its scattered rows.
+			CREATE INDEX library_entries_history ON library_entries
+				(user_id, coalesce(rated_at, greatest(watched_at, liked_at)) DESC NULLS LAST, title_id DESC)
+				INCLUDE (rated_at, watched_at, liked_at, rating, watched, liked, favourite, not_interested);
 
 			-- At most one row, which each training replaces.
 			CREATE TABLE taste_models (
@@ -48,6 +52,10 @@ export class Recommendations1799400000006 implements MigrationInterface {
 	}
 
 	async down(queryRunner: QueryRunner): Promise<void> {
-		await queryRunner.query('DROP TABLE taste_models, journey_runs, journey_quotas; DROP VIEW taste_signals')
+		await queryRunner.query(`
+			DROP TABLE taste_models, journey_runs, journey_quotas;
+			DROP INDEX library_entries_history;
+			DROP VIEW taste_signals;
+		`)
 	}
 }

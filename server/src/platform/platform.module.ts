@@ -1,5 +1,6 @@
 import { type DynamicModule, Module } from '@nestjs/common'
 import { StoreBilling } from '../billing/store-billing.ts'
+import { PreparedStatements } from '../database/prepared-statements.ts'
 import { JobsService } from '../jobs/jobs.service.ts'
 import { MailSender } from '../mail/mail-sender.ts'
 import { type Settings, SETTINGS } from '../settings/settings.ts'
@@ -23,6 +24,7 @@ export class PlatformModule {
 			{ provide: Clock, useValue: clock },
 			{ provide: MailSender, useValue: mail },
 			{ provide: StoreBilling, useValue: storeBilling },
+			PreparedStatements,
 			JobsService,
 			RateLimiter
 		]

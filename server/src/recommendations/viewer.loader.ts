@@ -1,47 +1,43 @@
 import { Injectable } from '@nestjs/common'
 import { LRUCache } from 'lru-cache'
-import { DataSource } from 'typeorm'
 import { CatalogueStore } from '../catalogue/catalogue.store.ts'
+import { PreparedStatements } from '../database/prepared-statements.ts'
 import type { AuthenticatedUser } from '../http/api-request.ts'
 import { Clock } from '../platform/clock.ts'
 import { getLocalDate } from './local-date.ts'
 import { MIN_LIKED_RATING } from './model/taste-model.ts'
-import { getEpochDay } from './ranking/formula.ts'
-import { createViewerTaste, type HistoryEntry, type Viewer, type ViewerTaste } from './ranking/viewer.ts'
+import { createTasteSeeds, MAX_LOVED_AGE, type Viewer, type ViewerTaste } from './ranking/viewer.ts'
 
-const MAX_CACHE_BYTES = 16 * 1024 * 1024
-/** Estimates of heap use. An entry's includes its share of the seeds. */
-const LIBRARY_BYTES = 800
-const ENTRY_BYTES = 200
+const MAX_CACHE_BYTES = 4 * 1024 * 1024
+/** Estimates of heap use. */
+const CACHE_ENTRY_BYTES = 800
+const SEED_BYTES = 80
 
-/** One row of index-aligned arrays, which parses several times faster than a row per entry. */
-const CHANGED_ENTRIES_QUERY = `
-	SELECT json_agg(title_id) AS "titleIds", json_agg(rating) AS ratings, json_agg(is_seen) AS "seenFlags",
-		json_agg(not_interested) AS "notInterestedFlags",
-		json_agg(coalesce(date_part('epoch', occurred_at) * 1000, 0)::bigint) AS "timesMs"
-	FROM taste_signals WHERE user_id = $1 AND version > $2`
+/**
+ * Selects the rated entries, newest first, up to the last one that can be a seed, and the ids of all excluded titles.
+ * Both parts read only the index library_entries_history, and the first stops at the bound on liked_count.
+ */
+const HISTORY_QUERY = `
+	SELECT coalesce(json_agg(title_id), '[]') AS "titleIds", json_agg(rating) AS ratings, json_agg(is_seen) AS "seenFlags",
+		(max(occurred_at) FILTER (WHERE rating >= ${MIN_LIKED_RATING}) AT TIME ZONE 'UTC')::date - date 'epoch'
+			AS "lastLikedDay",
+		to_json(ARRAY(SELECT title_id FROM taste_signals WHERE user_id = $1 AND (is_seen OR not_interested)))
+			AS "excludedTitleIds"
+	FROM (
+		SELECT *, count(*) FILTER (WHERE rating >= ${MIN_LIKED_RATING})
+			OVER (ORDER BY occurred_at DESC NULLS LAST, title_id DESC ROWS UNBOUNDED PRECEDING) AS liked_count
+		FROM taste_signals WHERE user_id = $1 AND rating IS NOT NULL
+		ORDER BY occurred_at DESC NULLS LAST, title_id DESC
+	) AS history
+	WHERE liked_count <= ${MAX_LOVED_AGE}`
 
-interface EntryColumns {
-	/** Null when no entry changed. */
-	titleIds: number[] | null
-	ratings: (number | null)[]
+/** The first three arrays are index-aligned, which parses several times faster than a row per entry. */
+interface HistoryRow {
+	titleIds: number[]
+	ratings: number[]
 	seenFlags: boolean[]
-	notInterestedFlags: boolean[]
-	timesMs: number[]
-}
-
-interface DatedEntry extends HistoryEntry {
-	titleId: number
-	/** 0 when the date is unknown. */
-	timeMs: number
-}
-
-/** Reflects every change to a user's library up to `version`. */
-interface CachedLibrary {
-	version: number
-	/** Newest first. */
-	history: DatedEntry[]
-	taste: ViewerTaste
+	lastLikedDay: number | null
+	excludedTitleIds: number[]
 }
 
 export type ViewerAccount = Pick<
@@ -49,59 +45,41 @@ export type ViewerAccount = Pick<
 	'id' | 'country' | 'serviceIds' | 'followedCriticIds' | 'libraryVersion'
 >
 
-const createLibrary = (version: number, entries: DatedEntry[]): CachedLibrary => {
-	const history = entries.toSorted((left, right) => right.timeMs - left.timeMs || right.titleId - left.titleId)
-	const lastLikedMs = history.find(({ rating }) => rating !== null && rating >= MIN_LIKED_RATING)?.timeMs
-	return { version, history, taste: createViewerTaste(history, lastLikedMs ? getEpochDay(lastLikedMs) : null) }
-}
-
-const EMPTY_LIBRARY = createLibrary(0, [])
+const estimateBytes = ({ recentSeeds, lovedSeeds, dislikedSeeds, excludedIndexes }: ViewerTaste): number =>
+	CACHE_ENTRY_BYTES +
+	SEED_BYTES * (recentSeeds.length + lovedSeeds.length + dislikedSeeds.length) +
+	excludedIndexes.byteLength
 
 @Injectable()
 export class ViewerLoader {
-	/** Every request reads the user's library version, so no process serves a stale library. */
-	private readonly librariesByUserId = new LRUCache<string, CachedLibrary>({
+	/** The key includes the library version, which every request reads, so no process serves a stale entry. */
+	private readonly tasteCache = new LRUCache<string, ViewerTaste>({
 		maxSize: MAX_CACHE_BYTES,
-		sizeCalculation: ({ history }) => LIBRARY_BYTES + ENTRY_BYTES * history.length
+		sizeCalculation: estimateBytes
 	})
 
 	constructor(
-		private readonly dataSource: DataSource,
+		private readonly statements: PreparedStatements,
 		private readonly catalogue: CatalogueStore,
 		private readonly clock: Clock
 	) {}
 
 	async loadViewer({ id, libraryVersion, country, serviceIds, followedCriticIds }: ViewerAccount): Promise<Viewer> {
-		const { taste } = await this.loadLibrary(id, Number(libraryVersion))
+		const cacheKey = `${id}:${libraryVersion}`
+		const taste = this.tasteCache.get(cacheKey) ?? (await this.loadTaste(id))
+		this.tasteCache.set(cacheKey, taste)
 		return { country, serviceIds, followedCriticIds, today: getLocalDate(this.clock.now(), country).epochDay, ...taste }
 	}
 
-	private async loadLibrary(userId: string, version: number): Promise<CachedLibrary> {
-		const cached = this.librariesByUserId.get(userId) ?? EMPTY_LIBRARY
-		if (cached.version >= version) return cached
-
-		const changedEntries = await this.loadChangedEntries(userId, cached.version)
-		const changedTitleIds = new Set(changedEntries.map(entry => entry.titleId))
-		const unchangedEntries = cached.history.filter(entry => !changedTitleIds.has(entry.titleId))
-		const library = createLibrary(version, changedEntries.concat(unchangedEntries))
-		this.librariesByUserId.set(userId, library)
-		return library
-	}
-
-	private async loadChangedEntries(userId: string, afterVersion: number): Promise<DatedEntry[]> {
-		const [columns] = await this.dataSource.query<[EntryColumns]>(CHANGED_ENTRIES_QUERY, [userId, afterVersion])
-		const entries: DatedEntry[] = []
-		for (const [position, titleId] of (columns.titleIds ?? []).entries()) {
-			const title = this.catalogue.findTitle(String(titleId)) ?? (await this.catalogue.requireTitle(String(titleId)))
-			entries.push({
-				titleId,
-				titleIndex: title.index,
-				timeMs: columns.timesMs[position],
-				rating: columns.ratings[position],
-				isSeen: columns.seenFlags[position],
-				isNotInterested: columns.notInterestedFlags[position]
-			})
-		}
-		return entries
+	private async loadTaste(userId: string): Promise<ViewerTaste> {
+		const [row] = await this.statements.query<[HistoryRow]>(HISTORY_QUERY, [userId])
+		const excludedIndexes = new Int32Array(await this.catalogue.requireTitleIndexes(row.excludedTitleIds))
+		const titleIndexes = await this.catalogue.requireTitleIndexes(row.titleIds)
+		const history = titleIndexes.map((titleIndex, position) => ({
+			titleIndex,
+			rating: row.ratings[position],
+			isSeen: row.seenFlags[position]
+		}))
+		return { lastLikedDay: row.lastLikedDay, excludedIndexes, ...createTasteSeeds(history) }
 	}
 }

@@ -54,9 +54,12 @@ export const CRITICS_PAGE_QUERY = `
 export const CRITICS_AND_EXPERTS_PAGE_QUERY = `
 	${selectPagePerCritic(selectVisibleExpertScores('$6'), '$5')} UNION ALL ${CRITICS_PAGE_QUERY}`
 
-/** $1 is the title ids and $2 the followed critic ids. */
+/** $1 is the title ids, $2 the followed critic ids and $3 the maximum count per title, or null for all. */
 export const TITLE_REVIEWS_QUERY = `
-	${PUBLISHED_REVIEWS} AND title_id = ANY($1) ORDER BY critic_id = ANY($2) DESC, published_at DESC, id DESC`
+	SELECT review.* FROM unnest($1::bigint[]) AS selected(id), LATERAL (
+		${PUBLISHED_REVIEWS} AND title_id = selected.id
+		ORDER BY critic_id = ANY($2) DESC, published_at DESC, id DESC LIMIT $3
+	) AS review`
 
 /** $1 is the title id, $2 the followed critic ids and $3 the user id. */
 export const TITLE_EXPERT_SCORES_QUERY = `

@@ -8,10 +8,10 @@ import {
 	type Review,
 	timestampSchema
 } from '@sahra/contract'
-import { DataSource } from 'typeorm'
 import { z } from 'zod'
 import { CatalogueStore } from '../catalogue/catalogue.store.ts'
 import { mapTitle } from '../catalogue/title.mapper.ts'
+import { PreparedStatements } from '../database/prepared-statements.ts'
 import type { AuthenticatedUser } from '../http/api-request.ts'
 import { createPage, decodeCursor } from '../http/cursor.ts'
 import {
@@ -29,7 +29,7 @@ type ReviewRow = Omit<Review, 'critic' | 'followed' | 'publishedAt'> & { publish
 @Injectable()
 export class ReviewsService {
 	constructor(
-		private readonly dataSource: DataSource,
+		private readonly statements: PreparedStatements,
 		private readonly catalogue: CatalogueStore
 	) {}
 
@@ -49,35 +49,43 @@ export class ReviewsService {
 		const items: FeedItem[] = []
 		for (const row of page.items) {
 			const title = mapTitle(await this.catalogue.requireTitle(row.titleId), user.country)
-			items.push({ ...(await this.mapReview(user, row)), title })
+			items.push(Object.assign(await this.mapReview(user, row), { title }))
 		}
 		return { items, nextCursor: page.nextCursor }
 	}
 
-	/** Lists the published reviews of `titleIds`: followed critics first, then newest first. */
-	async listTitleReviews(user: AuthenticatedUser, titleIds: string[]): Promise<Review[]> {
-		const rows = await this.dataSource.query<ReviewRow[]>(TITLE_REVIEWS_QUERY, [titleIds, user.followedCriticIds])
+	/** Lists up to `limitPerTitle` published reviews of each title: followed critics first, then newest first. */
+	async listTitleReviews(user: AuthenticatedUser, titleIds: string[], limitPerTitle?: number): Promise<Review[]> {
+		const parameters = [titleIds, user.followedCriticIds, limitPerTitle]
+		const rows = await this.statements.query<ReviewRow[]>(TITLE_REVIEWS_QUERY, parameters)
 		return Promise.all(rows.map(row => this.mapReview(user, row)))
 	}
 
 	async listTitleExpertScores(user: AuthenticatedUser, titleId: string): Promise<Review[]> {
 		const parameters = [titleId, user.followedCriticIds, user.id]
-		const rows = await this.dataSource.query<ReviewRow[]>(TITLE_EXPERT_SCORES_QUERY, parameters)
+		const rows = await this.statements.query<ReviewRow[]>(TITLE_EXPERT_SCORES_QUERY, parameters)
 		return Promise.all(rows.map(row => this.mapReview(user, row)))
 	}
 
 	private queryPageRows(userId: string, criticIds: string[] | null, pageParameters: unknown[]): Promise<ReviewRow[]> {
-		if (!criticIds) return this.dataSource.query(ALL_CRITICS_PAGE_QUERY, pageParameters)
+		if (!criticIds) return this.statements.query(ALL_CRITICS_PAGE_QUERY, pageParameters)
 		const expertIds = criticIds.filter(criticId => this.catalogue.criticsById.get(criticId)?.summary.isExpertUser)
 		return expertIds.length === 0
-			? this.dataSource.query(CRITICS_PAGE_QUERY, [...pageParameters, criticIds])
-			: this.dataSource.query(CRITICS_AND_EXPERTS_PAGE_QUERY, [...pageParameters, criticIds, expertIds, userId])
+			? this.statements.query(CRITICS_PAGE_QUERY, [...pageParameters, criticIds])
+			: this.statements.query(CRITICS_AND_EXPERTS_PAGE_QUERY, [...pageParameters, criticIds, expertIds, userId])
 	}
 
 	private async mapReview(user: AuthenticatedUser, row: ReviewRow): Promise<Review> {
 		const critic = await this.catalogue.requireCritic(row.criticId)
 		return {
-			...row,
+			id: row.id,
+			criticId: row.criticId,
+			titleId: row.titleId,
+			score: row.score,
+			oneLinerAr: row.oneLinerAr,
+			oneLinerEn: row.oneLinerEn,
+			videoUrl: row.videoUrl,
+			expertScore: row.expertScore,
 			publishedAt: row.publishedAt.toISOString(),
 			critic: critic.summary,
 			followed: user.followedCriticIds.includes(row.criticId)

@@ -1,6 +1,6 @@
 import { uniq } from 'es-toolkit/array'
+import { hashText } from '../indexing/hash-text.ts'
 import type { AnalyzedText, Script } from './analyze-text.ts'
-import { hashText } from './hash-text.ts'
 import { listSoundSkeletons } from './sound-skeleton.ts'
 
 /** Terms are hashed instead of stored. A collision only adds a candidate, which scoring then rejects. */

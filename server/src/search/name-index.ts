@@ -1,7 +1,9 @@
+import { HASH_VALUE_COUNT } from '../indexing/hash-text.ts'
+import { PostingLists } from '../indexing/posting-lists.ts'
+import { StringTable } from '../indexing/string-table.ts'
+import { ensureLength } from '../indexing/typed-arrays.ts'
 import { analyzeText } from './analyze-text.ts'
-import { HASH_VALUE_COUNT } from './hash-text.ts'
 import { listNameTerms } from './index-terms.ts'
-import { ensureCapacity, PostingLists } from './posting-lists.ts'
 
 /** A candidate shares at least this fraction of the number of terms that the best candidate shares. */
 const MIN_RELATIVE_OVERLAP = 0.55
@@ -41,17 +43,19 @@ const groupByRank = (values: number[], getRank: (value: number) => number): numb
  * It is append-only, so the caller checks that a title still has the name.
  */
 export class NameIndex {
-	private readonly names: string[] = []
-	private readonly idsByName = new Map<string, number>()
+	private readonly names = new StringTable()
 	private readonly nameIdsByTerm = new PostingLists(32)
-	private readonly titleIndexesByNameId = new PostingLists(2)
+	private readonly titleIndexesByNameId = new PostingLists(4)
 	private readonly nameCountsByTerm = new Int32Array(HASH_VALUE_COUNT)
 	private nameLengths: Int32Array = new Int32Array(0)
 	/** The overlap of each name with the query of the current lookup. The buffer is reused between lookups. */
 	private overlaps = new Uint8Array(0)
 
 	addName(name: string, titleIndex: number): void {
-		this.titleIndexesByNameId.appendValue(this.idsByName.get(name) ?? this.indexName(name), titleIndex)
+		const knownNameCount = this.names.strings.length
+		const nameId = this.names.assignId(name)
+		if (nameId === knownNameCount) this.indexName(name, nameId)
+		this.titleIndexesByNameId.appendValue(nameId, titleIndex)
 	}
 
 	/** Returns the names that share the most terms with the query and have an accepted title. */
@@ -63,23 +67,20 @@ export class NameIndex {
 			const bestOverlap = candidates.at(0)?.overlap ?? overlap
 			if (candidates.length === maxCandidateCount || overlap < Math.floor(bestOverlap * MIN_RELATIVE_OVERLAP)) break
 			const titleIndexes = this.titleIndexesByNameId.listValues(nameId).filter(acceptsTitle)
-			if (titleIndexes.length > 0) candidates.push({ name: this.names[nameId], overlap, titleIndexes })
+			if (titleIndexes.length > 0) candidates.push({ name: this.names.strings[nameId], overlap, titleIndexes })
 		}
 		return candidates
 	}
 
-	private indexName(name: string): number {
-		const nameId = this.names.push(name) - 1
+	private indexName(name: string, nameId: number): void {
 		const analyzedName = analyzeText(name)
-		this.idsByName.set(name, nameId)
-		this.nameLengths = ensureCapacity(this.nameLengths, this.names.length)
+		this.nameLengths = ensureLength(this.nameLengths, nameId + 1)
 		this.nameLengths[nameId] = analyzedName.joinedStems.length
 		if (this.overlaps.length < this.nameLengths.length) this.overlaps = new Uint8Array(this.nameLengths.length)
 		for (const term of listNameTerms(analyzedName)) {
 			this.nameIdsByTerm.appendValue(term, nameId)
 			this.nameCountsByTerm[term]++
 		}
-		return nameId
 	}
 
 	/** The most common terms take the longest to read and say the least about a name. */

@@ -1,8 +1,8 @@
 import type { CatalogueTitle, TitleChange } from '../catalogue/catalogue.types.ts'
+import { ensureLength } from '../indexing/typed-arrays.ts'
 import { type AnalyzedText, analyzeText } from './analyze-text.ts'
 import { MATCH_PASSES, type MatchPass } from './match-passes.ts'
 import { NameIndex } from './name-index.ts'
-import { ensureCapacity } from './posting-lists.ts'
 import { parseQualifiers } from './query-qualifiers.ts'
 import { computeProminence, getFilterMask, getTitleMask, MAX_PROMINENCE, type TitleFilter } from './title-facets.ts'
 import { listAddedNames, listPersonNames, listTitleNames } from './title-names.ts'
@@ -57,8 +57,8 @@ export class SearchIndex {
 	constructor(private readonly titles: readonly CatalogueTitle[]) {}
 
 	applyChanges(changes: TitleChange[]): void {
-		this.masks = ensureCapacity(this.masks, this.titles.length)
-		this.prominences = ensureCapacity(this.prominences, this.titles.length)
+		this.masks = ensureLength(this.masks, this.titles.length)
+		this.prominences = ensureLength(this.prominences, this.titles.length)
 		for (const change of changes) {
 			const title = change.current
 			this.masks[title.index] = getTitleMask(title)

@@ -1,8 +1,8 @@
 import { Injectable } from '@nestjs/common'
 import { type Country, type CriticBreakdown, hasTier, type Offer, type Page, type TitleDetail } from '@sahra/contract'
-import { DataSource } from 'typeorm'
 import { CatalogueStore } from '../catalogue/catalogue.store.ts'
 import { mapTitle } from '../catalogue/title.mapper.ts'
+import { PreparedStatements } from '../database/prepared-statements.ts'
 import type { AuthenticatedUser } from '../http/api-request.ts'
 import { AvailabilityService } from '../listings/availability.service.ts'
 import { ReviewsService } from '../reviews/reviews.service.ts'
@@ -13,7 +13,7 @@ type Synopsis = Pick<TitleDetail, 'synopsisAr' | 'synopsisEn'>
 @Injectable()
 export class TitlesService {
 	constructor(
-		private readonly dataSource: DataSource,
+		private readonly statements: PreparedStatements,
 		private readonly catalogue: CatalogueStore,
 		private readonly reviews: ReviewsService,
 		private readonly availability: AvailabilityService
@@ -53,7 +53,7 @@ export class TitlesService {
 	}
 
 	private async getSynopsis(titleId: string): Promise<Synopsis> {
-		const [synopsis] = await this.dataSource.query<[Synopsis]>(
+		const [synopsis] = await this.statements.query<[Synopsis]>(
 			'SELECT synopsis_ar AS "synopsisAr", synopsis_en AS "synopsisEn" FROM titles WHERE id = $1',
 			[titleId]
 		)

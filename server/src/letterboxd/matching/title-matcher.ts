@@ -1,8 +1,8 @@
 import { foldText, type UnmatchedItem } from '@sahra/contract'
 import { uniq } from 'es-toolkit/array'
 import type { CatalogueTitle, TitleChange } from '../../catalogue/catalogue.types.ts'
-import { hashText } from '../../search/hash-text.ts'
-import { PostingLists } from '../../search/posting-lists.ts'
+import { hashText } from '../../indexing/hash-text.ts'
+import { PostingLists } from '../../indexing/posting-lists.ts'
 import { listAddedNames, listTitleNames } from '../../search/title-names.ts'
 import type { ExportFilm } from '../letterboxd.types.ts'
 
@@ -22,7 +22,7 @@ const getYearDifference = (title: CatalogueTitle, year: number | null): number =
 
 /** Matches films to titles by folded name and year. */
 export class TitleMatcher {
-	private readonly titleIndexesByNameHash = new PostingLists(2)
+	private readonly titleIndexesByNameHash = new PostingLists(4)
 
 	/** `titles` is the live array of the catalogue. Its owner reports each change to applyChanges. */
 	constructor(private readonly titles: readonly CatalogueTitle[]) {}

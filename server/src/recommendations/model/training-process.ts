@@ -11,7 +11,10 @@ const selectSequences = (source: string, isCritic: boolean): string => `
 		json_agg(occurred_at::date - date 'epoch' ${OLDEST_FIRST}) AS days, ${isCritic} AS "isCritic"
 	FROM (${source}) AS source GROUP BY rater_id`
 
-const USER_RATINGS = 'SELECT user_id AS rater_id, title_id, rating, occurred_at FROM taste_signals WHERE rating > 0'
+/** A future date, such as a mistyped year, would move everyone's trend periods. Unlike least(), CASE keeps nulls. */
+const USER_RATINGS = `
+	SELECT user_id AS rater_id, title_id, rating, CASE WHEN occurred_at > $1 THEN $1 ELSE occurred_at END AS occurred_at
+	FROM taste_signals WHERE rating > 0`
 /** A critic's scores out of 10 count as one person's ratings out of 5. $1 is the current time. */
 const CRITIC_RATINGS = `
 	SELECT critic_id AS rater_id, title_id, score / 2 AS rating, least(published_at, $1) AS occurred_at FROM title_scores`

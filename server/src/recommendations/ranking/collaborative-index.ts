@@ -1,9 +1,9 @@
 import { clamp, sumBy } from 'es-toolkit/math'
+import { ensureLength } from '../../indexing/typed-arrays.ts'
 import type { NeighbourMatrix, TasteModel } from '../model/taste-model.ts'
 import { trainTasteModel } from '../model/train-taste-model.ts'
 import { createTrendLookup } from '../model/trends.ts'
 import { SparseAccumulator } from './sparse-accumulator.ts'
-import { ensureLength } from './typed-arrays.ts'
 import type { TasteSeed, ViewerTaste } from './viewer.ts'
 
 const NO_ROW = -1

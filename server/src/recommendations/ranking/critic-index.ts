@@ -1,7 +1,7 @@
 import { sum } from 'es-toolkit/math'
 import type { CatalogueScore, TitleChange } from '../../catalogue/catalogue.types.ts'
+import { ensureLength } from '../../indexing/typed-arrays.ts'
 import { SparseAccumulator } from './sparse-accumulator.ts'
-import { ensureLength } from './typed-arrays.ts'
 
 /** One critic's scores as index-aligned arrays. */
 interface PackedScores {

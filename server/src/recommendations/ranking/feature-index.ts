@@ -1,8 +1,9 @@
 import { compact, maxBy } from 'es-toolkit/array'
 import { sumBy } from 'es-toolkit/math'
 import type { CatalogueTitle } from '../../catalogue/catalogue.types.ts'
+import { PostingLists } from '../../indexing/posting-lists.ts'
+import { ensureLength } from '../../indexing/typed-arrays.ts'
 import { SparseAccumulator } from './sparse-accumulator.ts'
-import { ensureLength } from './typed-arrays.ts'
 import type { TasteSeed, ViewerTaste } from './viewer.ts'
 
 interface FeatureGroup {
@@ -64,8 +65,8 @@ export class FeatureIndex {
 	/** The slots of one group form a unit vector. */
 	private slotValues = new Float32Array(0)
 	private years = new Int32Array(0)
-	/** By feature id. Only people have an element. */
-	private readonly creditedTitleIndexes: (number[] | undefined)[] = []
+	/** By a person's feature id, the titles that credit or once credited them. */
+	private readonly creditedTitleIndexes = new PostingLists(4)
 	private readonly groupSums = new SparseAccumulator()
 	private readonly contentProfile = new SparseAccumulator()
 	private readonly peopleScores = new SparseAccumulator()
@@ -74,8 +75,6 @@ export class FeatureIndex {
 		const { creditedTitleIndexes } = this
 		const start = title.index * SLOTS_PER_TITLE
 		const end = start + SLOTS_PER_TITLE
-		for (const personId of this.slotFeatureIds.subarray(start + CONTENT_SLOT_COUNT, end))
-			creditedTitleIndexes[personId] = creditedTitleIndexes[personId]?.filter(index => index !== title.index)
 		this.slotFeatureIds = ensureLength(this.slotFeatureIds, end).fill(0, start, end)
 		this.slotValues = ensureLength(this.slotValues, end).fill(0, start, end)
 		this.years = ensureLength(this.years, title.index + 1)
@@ -88,8 +87,8 @@ export class FeatureIndex {
 				featureIdsByValue.set(value, featureId)
 				this.slotFeatureIds[start + firstSlot + position] = featureId
 				this.slotValues[start + firstSlot + position] = 1 / Math.sqrt(values.length)
-				// concat allocates no spare capacity, which push would add to each of these many short arrays.
-				if (isPeopleGroup) creditedTitleIndexes[featureId] = (creditedTitleIndexes[featureId] ?? []).concat(title.index)
+				if (isPeopleGroup && !creditedTitleIndexes.listValues(featureId).includes(title.index))
+					creditedTitleIndexes.appendValue(featureId, title.index)
 			}
 		}
 	}
@@ -110,7 +109,7 @@ export class FeatureIndex {
 			if (squaredNorm === 0) continue
 			const scale = weight / Math.sqrt(squaredNorm)
 			for (const featureId of groupSums.listIndexes()) {
-				if (isPeopleGroup) this.addCredits(featureId, firstSlot, groupSums.values[featureId] * scale)
+				if (isPeopleGroup) this.addCredits(featureId, firstSlot, slotCount, groupSums.values[featureId] * scale)
 				else contentProfile.add(featureId, groupSums.values[featureId] * scale)
 			}
 			if (!isPeopleGroup) maxContentScore += Math.min(weight, groupSums.getMaximum() * scale * Math.sqrt(slotCount))
@@ -127,9 +126,12 @@ export class FeatureIndex {
 		return { getContentScore, maxContentScore, peopleScores }
 	}
 
-	private addCredits(personId: number, firstSlot: number, weight: number): void {
-		for (const titleIndex of this.creditedTitleIndexes[personId] ?? [])
-			this.peopleScores.add(titleIndex, weight * this.slotValues[titleIndex * SLOTS_PER_TITLE + firstSlot])
+	private addCredits(personId: number, firstSlot: number, slotCount: number, weight: number): void {
+		for (const titleIndex of this.creditedTitleIndexes.listValues(personId)) {
+			const start = titleIndex * SLOTS_PER_TITLE + firstSlot
+			for (let slot = start; slot < start + slotCount; slot++)
+				if (this.slotFeatureIds[slot] === personId) this.peopleScores.add(titleIndex, weight * this.slotValues[slot])
+		}
 	}
 
 	private sumGroupFeatures(seeds: TasteSeed[], firstSlot: number, slotCount: number): void {

@@ -1,12 +1,12 @@
 import { type Country, WHATS_NEW_DAY_COUNT } from '@sahra/contract'
 import type { CatalogueTitle, TitleChange } from '../../catalogue/catalogue.types.ts'
+import { ensureLength } from '../../indexing/typed-arrays.ts'
 import { CollaborativeIndex, type IndexedModel } from './collaborative-index.ts'
 import { CriticIndex } from './critic-index.ts'
 import { FeatureIndex } from './feature-index.ts'
 import { computeRecency, FORMULA_WEIGHTS, type FormulaWeights, MAX_CRITIC_SCORE, TASTE_SHARES } from './formula.ts'
 import type { Ranking } from './ranking.ts'
 import { createFlagMask, TitleColumns } from './title-columns.ts'
-import { ensureLength } from './typed-arrays.ts'
 import type { Viewer } from './viewer.ts'
 
 /** What all viewers in one country share on one day. */

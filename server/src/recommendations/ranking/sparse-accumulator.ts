@@ -1,4 +1,4 @@
-import { ensureLength } from './typed-arrays.ts'
+import { ensureLength } from '../../indexing/typed-arrays.ts'
 
 /** A reusable vector of sums. Listing and resetting cost time in proportion to its non-zero elements. */
 export class SparseAccumulator {

@@ -1,7 +1,7 @@
 import { COUNTRIES, type Country, TITLE_TYPES, TONES } from '@sahra/contract'
 import type { CatalogueTitle } from '../../catalogue/catalogue.types.ts'
+import { ensureLength } from '../../indexing/typed-arrays.ts'
 import { computeFallbackCriticTerm, getEpochDay } from './formula.ts'
-import { ensureLength } from './typed-arrays.ts'
 
 /** A country as a flag means that the title streams there. */
 const TITLE_FLAGS = ['listed', 'notAdult', 'underTwoHours', ...TITLE_TYPES, ...TONES, ...COUNTRIES] as const
@@ -44,10 +44,9 @@ export class TitleColumns {
 		this.activityDays = ensureLength(this.activityDays, index + 1)
 		this.arrivalDaysByCountry = this.arrivalDaysByCountry.map(arrivalDays => ensureLength(arrivalDays, index + 1))
 
-		const reviewDays = title.scores.map(score => getEpochDay(score.publishedAtMs))
 		this.flagMasks[index] = createFlagMask(listFlags(title))
 		this.fallbackCriticTerms[index] = computeFallbackCriticTerm(title.appRating)
-		this.activityDays[index] = Math.max(getReleaseDay(title), ...reviewDays)
+		this.activityDays[index] = Math.max(getReleaseDay(title), title.lastScoreDay ?? UNKNOWN_DAY)
 
 		for (const arrivalDays of this.arrivalDaysByCountry) arrivalDays[index] = UNKNOWN_DAY
 		for (const { country, addedAt } of title.offers) {

@@ -4,10 +4,9 @@ import { MIN_LIKED_RATING } from '../model/taste-model.ts'
 export interface HistoryEntry {
 	titleIndex: number
 	/** Stars from 0.5 to 5, given by the user or implied by a favourite, a like or a watch. */
-	rating: number | null
+	rating: number
 	/** Watched or rated. */
 	isSeen: boolean
-	isNotInterested: boolean
 }
 
 /** A history entry that attracts or repels similar titles. */
@@ -18,12 +17,15 @@ export interface TasteSeed {
 	isSeen: boolean
 }
 
-export interface ViewerTaste {
+interface TasteSeeds {
 	/** The latest liked titles, newest first, weighted mostly by position. */
 	recentSeeds: TasteSeed[]
 	/** The most liked titles, strongest first, weighted mostly by rating. */
 	lovedSeeds: TasteSeed[]
 	dislikedSeeds: TasteSeed[]
+}
+
+export interface ViewerTaste extends TasteSeeds {
 	/** The epoch day of the latest liked entry, or null when it is unknown. */
 	lastLikedDay: number | null
 	/** Seen and not-interested titles. */
@@ -41,7 +43,7 @@ export interface Viewer extends ViewerTaste {
 
 const MAX_SEED_COUNT = 50
 /** Loved seeds are chosen among this many of the latest liked titles. */
-const MAX_LOVED_AGE = 300
+export const MAX_LOVED_AGE = 300
 
 // `age` is the number of titles that the user has liked since the entry.
 const getShortTermDecay = (age: number): number => 1 / (1 + age / 9) ** 2
@@ -55,12 +57,11 @@ const getLoveStrength = (rating: number): number => ((rating - 2.5) / 2.5) ** 2
 const getDislikeStrength = (rating: number): number => (MIN_LIKED_RATING - rating) / 2.5
 
 /** `history` is ordered newest first. Only liked entries age other seeds, so a low rating raises no score. */
-export const createViewerTaste = (history: HistoryEntry[], lastLikedDay: number | null): ViewerTaste => {
+export const createTasteSeeds = (history: HistoryEntry[]): TasteSeeds => {
 	const recentSeeds: TasteSeed[] = []
 	const lovedSeeds: TasteSeed[] = []
 	const dislikedSeeds: TasteSeed[] = []
 	for (const { titleIndex, rating, isSeen } of history) {
-		if (rating === null) continue
 		const age = lovedSeeds.length
 		if (age === MAX_LOVED_AGE) break
 		const isLiked = rating >= MIN_LIKED_RATING
@@ -69,12 +70,9 @@ export const createViewerTaste = (history: HistoryEntry[], lastLikedDay: number 
 		if (isLiked) recentSeeds.push({ titleIndex, isSeen, weight: getShortTermDecay(age) * getLikeStrength(rating) })
 		else dislikedSeeds.push({ titleIndex, isSeen, weight: getShortTermDecay(age) * getDislikeStrength(rating) })
 	}
-	const excludedEntries = history.filter(entry => entry.isSeen || entry.isNotInterested)
 	return {
 		recentSeeds,
 		lovedSeeds: lovedSeeds.sort((left, right) => right.weight - left.weight).slice(0, MAX_SEED_COUNT),
-		dislikedSeeds,
-		lastLikedDay,
-		excludedIndexes: new Int32Array(excludedEntries.map(entry => entry.titleIndex))
+		dislikedSeeds
 	}
 }

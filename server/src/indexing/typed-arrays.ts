@@ -1,4 +1,4 @@
-type NumericArray = Int32Array | Float32Array
+type NumericArray = Uint8Array | Int32Array | Float32Array
 
 /** Returns `array`, or a zero-padded copy with spare capacity when it is shorter than `minLength`. */
 export const ensureLength = <Values extends NumericArray>(array: Values, minLength: number): Values => {
