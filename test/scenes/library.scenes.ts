@@ -18,6 +18,7 @@ export default [
 	},
 	{
 		name: 'library-swipe',
+		isMidGesture: true,
 		login: 'pro',
 		path: '/library',
 		act: async ({ page, t, client }) => {

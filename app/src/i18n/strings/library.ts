@@ -52,7 +52,7 @@ export const library = {
 		chooseServices: 'اختر منصّاتك',
 		findTitle: 'ابحث عن فيلم أو مسلسل',
 		quickRate: 'قيّم أعمالًا تعرفها',
-		importLetterboxd: 'استورد من Letterboxd',
+		importLetterboxd: 'استورد من ليتربوكسد',
 		notInterested: {
 			title: 'لا يهمّني',
 			description: 'لن نرشّح لك هذه الأعمال في الرئيسية ولا في جولة الليلة.',

@@ -61,8 +61,8 @@ export const TitleRow: FC<Props> = ({ title, children, endAccessory, ...props })
 	)
 }
 
-export const TitleRowsSkeleton: FC = () =>
-	range(7).map(index => (
+export const TitleRowsSkeleton: FC<{ rowCount?: number }> = ({ rowCount = 7 }) =>
+	range(rowCount).map(index => (
 		<View key={index} style={styles.row}>
 			<View style={styles.touchTarget}>
 				<Skeleton width={POSTER_WIDTH} height={POSTER_WIDTH * POSTER_HEIGHT_RATIO} />

@@ -34,7 +34,7 @@ export const LibraryPlaceholder: FC<PropsWithChildren> = ({ children }) => {
 	if (isSyncing || !hasFailed) {
 		return (
 			<SkeletonGroup>
-				<TitleRowsSkeleton />
+				<TitleRowsSkeleton rowCount={3} />
 			</SkeletonGroup>
 		)
 	}
