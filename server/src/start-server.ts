@@ -6,9 +6,12 @@ import { DocumentBuilder, SwaggerModule } from '@nestjs/swagger'
 import { AppModule } from './app.module.ts'
 import { assertDatabaseMigrated, runWithDatabase } from './database/data-source.ts'
 import { ApiExceptionFilter } from './http/api-exception.filter.ts'
+import { removeUnusedContentType } from './http/empty-body.ts'
+import { UploadLimitInterceptor } from './http/upload-limit.interceptor.ts'
 import { ValidationPipe } from './http/validation.pipe.ts'
 import { createLogger, createNestLogger } from './platform/logger.ts'
 import type { ServerDependencies } from './platform/platform.module.ts'
+import { StartupError } from './platform/startup-error.ts'
 
 const MAX_JSON_BODY_BYTES = 256 * 1024
 const REQUEST_TIMEOUT_MS = 300_000
@@ -32,11 +35,15 @@ export const startServer = async (dependencies: ServerDependencies): Promise<Nes
 	await runWithDatabase(settings.DATABASE_URL, assertDatabaseMigrated)
 
 	const logger = createLogger(settings)
+	const exceptionFilter = new ApiExceptionFilter()
 	const adapter = new FastifyAdapter({
 		bodyLimit: MAX_JSON_BODY_BYTES,
 		requestTimeout: REQUEST_TIMEOUT_MS,
-		trustProxy: settings.TRUSTED_PROXIES
+		trustProxy: settings.TRUSTED_PROXIES,
+		// The router rejects a malformed URL or an overlong path parameter before Nest sees the request.
+		frameworkErrors: exceptionFilter.sendError.bind(exceptionFilter)
 	})
+	adapter.getInstance().addHook('onRequest', removeUnusedContentType)
 	// The route pattern is logged instead of the URL, which can contain tokens and search text.
 	adapter.getInstance().addHook('onResponse', (request, reply, done) => {
 		const durationMs = Math.round(reply.elapsedTime)
@@ -53,8 +60,13 @@ export const startServer = async (dependencies: ServerDependencies): Promise<Nes
 	})
 	await app.register(helmet)
 	app.useGlobalPipes(new ValidationPipe())
-	app.useGlobalFilters(new ApiExceptionFilter())
+	app.useGlobalFilters(exceptionFilter)
+	app.useGlobalInterceptors(new UploadLimitInterceptor())
 	publishOpenApi(app)
-	await app.listen(settings.PORT, settings.HOST)
+	await app.init()
+	await app.listen(settings.PORT, settings.HOST).catch((error: NodeJS.ErrnoException) => {
+		const reason = error.code === 'EADDRINUSE' ? 'the port is in use' : error.message
+		throw new StartupError(`Cannot listen on ${settings.HOST}:${settings.PORT} (${reason}). Check HOST and PORT.`)
+	})
 	return app
 }

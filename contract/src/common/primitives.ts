@@ -9,7 +9,11 @@ export const uuidParamsSchema = z.object({ id: z.uuid() })
 
 /** ISO 8601 permits year 0000, which PostgreSQL rejects. */
 const SUPPORTED_YEAR_PATTERN = /^[12]/
-export const timestampSchema = z.iso.datetime({ offset: true }).refine(value => SUPPORTED_YEAR_PATTERN.test(value))
+/** PostgreSQL also rejects an offset of 16 hours or more, and a very long fraction of a second. */
+const SUPPORTED_TIME_PATTERN = /:\d\d(\.\d{1,9})?(Z|[+-](0\d|1[0-5]):\d\d)$/
+export const timestampSchema = z.iso
+	.datetime({ offset: true })
+	.refine(value => SUPPORTED_YEAR_PATTERN.test(value) && SUPPORTED_TIME_PATTERN.test(value))
 export const dateSchema = z.iso.date().refine(value => SUPPORTED_YEAR_PATTERN.test(value))
 
 export const languageSchema = z.enum(LANGUAGES)

@@ -65,9 +65,10 @@ export class SignInCodesService {
 
 	/** Mails a new code, which replaces any earlier code for `address`. */
 	async sendCode(address: string, language: Language, ipAddress: string): Promise<CodeSent> {
+		// The IP limit is checked first, so that a client past it cannot use up the limits of other addresses.
+		await this.rateLimiter.countEvent(SENDS_PER_IP, ipAddress)
 		await this.rateLimiter.countEvent(SENDS_PER_ADDRESS, address)
 		await this.rateLimiter.countEvent(DAILY_SENDS_PER_ADDRESS, address)
-		await this.rateLimiter.countEvent(SENDS_PER_IP, ipAddress)
 
 		const code = String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, '0')
 		const expiresAt = addMilliseconds(this.clock.now(), CODE_TTL_MINUTES * MINUTE_MS)

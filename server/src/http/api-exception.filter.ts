@@ -36,9 +36,14 @@ export class ApiExceptionFilter implements ExceptionFilter {
 
 	catch(error: unknown, host: ArgumentsHost): void {
 		const http = host.switchToHttp()
-		const { status, code, message } = classifyError(error)
+		this.sendError(error, http.getRequest(), http.getResponse())
+	}
+
+	sendError(error: unknown, request: ApiRequest, reply: FastifyReply): void {
+		// A client that disconnects mid-body raises ECONNRESET, which classifyError would take for a database outage.
+		const { status, code, message } = error === request.raw.errored ? BAD_REQUEST : classifyError(error)
 		if (status >= 500) this.logger.error(error)
-		const body: ErrorBody = { code, message: message[getRequestLanguage(http.getRequest<ApiRequest>())] }
-		void http.getResponse<FastifyReply>().status(status).type('application/json').send(body)
+		const body: ErrorBody = { code, message: message[getRequestLanguage(request)] }
+		void reply.status(status).type('application/json').send(body)
 	}
 }

@@ -4,6 +4,11 @@ import { requireCompleteVendorGroups, vendorSettingsShape } from './vendor-setti
 
 export const SETTINGS = Symbol('Settings')
 
+const proxyRangeSchema = z.union([z.enum(['loopback', 'uniquelocal']), z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()])
+
+/** A /0 range would let every client choose its own address. */
+const isProxyRange = (text: string): boolean => proxyRangeSchema.safeParse(text).success && !text.endsWith('/0')
+
 export const databaseSettingsSchema = z.object({
 	DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: 'must be a postgres:// address' })
 })
@@ -19,7 +24,11 @@ export const settingsSchema = databaseSettingsSchema
 		HOST: z.string().default('127.0.0.1'),
 		PORT: z.coerce.number().int().min(0).max(65535).default(3000),
 		/** Comma-separated addresses or CIDR ranges of the reverse proxies whose X-Forwarded-For is trusted. */
-		TRUSTED_PROXIES: z.string().default('loopback'),
+		TRUSTED_PROXIES: z
+			.string()
+			.default('loopback')
+			.transform(text => text.split(',').map(item => item.trim()))
+			.refine(items => items.every(isProxyRange), 'must list IP addresses, CIDR ranges, loopback or uniquelocal'),
 		LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 		/** The built console. Defaults to console/dist. */
 		CONSOLE_DIRECTORY: z.string().optional(),
