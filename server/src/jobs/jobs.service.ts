@@ -1,4 +1,12 @@
-import { type BeforeApplicationShutdown, Inject, Injectable, Logger, type OnApplicationBootstrap } from '@nestjs/common'
+import {
+	type BeforeApplicationShutdown,
+	Inject,
+	Injectable,
+	Logger,
+	type OnApplicationBootstrap,
+	type OnApplicationShutdown
+} from '@nestjs/common'
+import pg from 'pg'
 import PgBoss from 'pg-boss'
 import { type Settings, SETTINGS } from '../settings/settings.ts'
 
@@ -11,20 +19,29 @@ export interface JobDefinition<Payload> {
 }
 
 const SHUTDOWN_TIMEOUT_MS = 20_000
+const SETUP_LOCK_NAME = 'sahra:job-setup'
 
 /** Background jobs and schedules on pg-boss. Register jobs in a constructor; workers start after initialization. */
 @Injectable()
-export class JobsService implements OnApplicationBootstrap, BeforeApplicationShutdown {
+export class JobsService implements OnApplicationBootstrap, BeforeApplicationShutdown, OnApplicationShutdown {
 	private readonly logger = new Logger(JobsService.name)
+	/** Outlives the workers, so that a request in flight during shutdown can still enqueue its job. */
+	private readonly pool: pg.Pool
 	private readonly boss: PgBoss
 	private readonly definitions: JobDefinition<never>[] = []
 	private readonly cleanups: (() => Promise<unknown>)[] = []
 	private readonly workerIdsByJobName = new Map<string, string>()
 
 	constructor(@Inject(SETTINGS) settings: Settings) {
+		const logError = (error: Error): void => this.logger.warn(`pg-boss: ${error.message}`)
+		this.pool = new pg.Pool({ connectionString: settings.DATABASE_URL, max: 3 }).on('error', logError)
+		// A worker can report its job after the pool has ended. That job expires and is retried.
+		const db: PgBoss.Db = {
+			executeSql: async (text, values) => (this.pool.ending ? { rows: [] } : this.pool.query(text, values))
+		}
 		// Maintenance requeues the expired jobs of a process that died.
-		this.boss = new PgBoss({ connectionString: settings.DATABASE_URL, max: 3, maintenanceIntervalSeconds: 15 })
-		this.boss.on('error', error => this.logger.warn(`pg-boss: ${error.message}`))
+		this.boss = new PgBoss({ db, maintenanceIntervalSeconds: 15 })
+		this.boss.on('error', logError)
 		this.registerJob({ name: 'cleanup', cron: '17 * * * *', handler: () => this.runCleanups() })
 	}
 
@@ -50,11 +67,7 @@ export class JobsService implements OnApplicationBootstrap, BeforeApplicationShu
 	}
 
 	async onApplicationBootstrap(): Promise<void> {
-		await this.boss.start()
-		for (const { name, cron, queueOptions } of this.definitions) {
-			await this.boss.createQueue(name, { name, ...queueOptions })
-			if (cron) await this.boss.schedule(name, cron, {})
-		}
+		await this.setUpQueues()
 		for (const definition of this.definitions) {
 			const workerId = await this.boss.work<never>(definition.name, ([job]) => this.runJob(definition, job.data))
 			this.workerIdsByJobName.set(definition.name, workerId)
@@ -63,6 +76,27 @@ export class JobsService implements OnApplicationBootstrap, BeforeApplicationShu
 
 	async beforeApplicationShutdown(): Promise<void> {
 		await this.boss.stop({ graceful: true, wait: true, timeout: SHUTDOWN_TIMEOUT_MS })
+		this.logger.log('Job workers stopped')
+	}
+
+	async onApplicationShutdown(): Promise<void> {
+		await this.pool.end()
+	}
+
+	/** Concurrent createQueue calls deadlock, so an advisory lock serializes the processes that start together. */
+	private async setUpQueues(): Promise<void> {
+		const lockClient = await this.pool.connect()
+		try {
+			await lockClient.query('SELECT pg_advisory_lock(hashtext($1))', [SETUP_LOCK_NAME])
+			await this.boss.start()
+			for (const { name, cron, queueOptions } of this.definitions) {
+				await this.boss.createQueue(name, { name, ...queueOptions })
+				if (cron) await this.boss.schedule(name, cron, {})
+			}
+		} finally {
+			// Destroying the connection releases the lock.
+			lockClient.release(true)
+		}
 	}
 
 	private async runJob<Payload>(definition: JobDefinition<Payload>, payload: Payload): Promise<void> {
