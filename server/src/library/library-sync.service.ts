@@ -1,4 +1,4 @@
-import { Injectable } from '@nestjs/common'
+import { Injectable, type OnModuleInit } from '@nestjs/common'
 import {
 	type Country,
 	countrySchema,
@@ -17,7 +17,12 @@ import { JobsService } from '../jobs/jobs.service.ts'
 import { SELECT_LIBRARY_ROWS, type VersionedLibraryRow } from './library-rows.ts'
 
 /** What a device has received: entries up to `version`, with title summaries as of `horizon` in `country`. */
-const checkpointSchema = z.object({ version: z.int().min(0), horizon: z.int().min(0), country: countrySchema })
+const checkpointSchema = z.object({
+	databaseId: z.string(),
+	version: z.int().min(0),
+	horizon: z.int().min(0),
+	country: countrySchema
+})
 type Checkpoint = z.infer<typeof checkpointSchema>
 
 /** `checkpoint` is taken on the first page, so the next listing covers whatever changes between pages. */
@@ -26,12 +31,13 @@ type Position = z.infer<typeof positionSchema>
 
 /**
  * Returns the checkpoint that `syncToken` encodes, or null when the device needs a full listing: its summaries list
- * another country's services, or its version is ahead of a database that was restored from a backup.
+ * another country's services, or the database has since been restored from a backup.
  */
 const decodeBaseline = (syncToken: string | undefined, current: Checkpoint): Checkpoint | null => {
 	if (!syncToken) return null
 	const baseline = decodeCursor(checkpointSchema, syncToken)
-	return baseline.country === current.country && baseline.version <= current.version ? baseline : null
+	const isRestored = baseline.databaseId !== current.databaseId || baseline.version > current.version
+	return baseline.country === current.country && !isRestored ? baseline : null
 }
 
 const createPageQuery = (condition: string): string => `
@@ -41,24 +47,37 @@ const createPageQuery = (condition: string): string => `
 const NON_EMPTY_ROWS_QUERY = createPageQuery(
 	'watched OR rating IS NOT NULL OR liked OR on_watchlist OR favourite OR not_interested'
 )
-/** A horizon in the future was issued before a restore, so every summary may have changed. */
 const CHANGED_ROWS_QUERY = createPageQuery(`
-	version > $5 OR $6 > (SELECT pg_snapshot_xmax(pg_current_snapshot()))
-	OR EXISTS(SELECT FROM title_revisions WHERE title_id = entry.title_id AND transaction_id >= $6)`)
+	version > $5 OR EXISTS(SELECT FROM title_revisions WHERE title_id = entry.title_id AND transaction_id >= $6)`)
 
 const DELETE_SUPERSEDED_REVISIONS = `
 	DELETE FROM title_revisions AS revision WHERE EXISTS(
 		SELECT FROM title_revisions WHERE title_id = revision.title_id AND transaction_id > revision.transaction_id
 	)`
 
+/** pg_restore creates this table and row anew, so each restored copy of the database has another id. */
+const DATABASE_ID_QUERY = `SELECT tableoid || '.' || xmin AS id FROM migrations ORDER BY migrations.id LIMIT 1`
+
+/** A backup holds the transaction ids of the cluster that it came from, which can be far ahead of this one's. */
+const DELETE_FUTURE_REVISIONS = `
+	DELETE FROM title_revisions WHERE transaction_id >= (SELECT pg_snapshot_xmax(pg_current_snapshot()))`
+
 @Injectable()
-export class LibrarySyncService {
+export class LibrarySyncService implements OnModuleInit {
+	private databaseId = ''
+
 	constructor(
 		private readonly dataSource: DataSource,
 		private readonly catalogue: CatalogueStore,
 		jobs: JobsService
 	) {
 		jobs.registerCleanup(() => dataSource.query(DELETE_SUPERSEDED_REVISIONS))
+	}
+
+	async onModuleInit(): Promise<void> {
+		const [{ id }] = await this.dataSource.query<[{ id: string }]>(DATABASE_ID_QUERY)
+		this.databaseId = id
+		await this.dataSource.query(DELETE_FUTURE_REVISIONS)
 	}
 
 	async listEntries(user: AuthenticatedUser, { cursor, limit, since }: LibraryQuery): Promise<LibraryPage> {
@@ -89,7 +108,7 @@ export class LibrarySyncService {
 		const horizon = this.catalogue.getTransactionHorizon()
 		return previous
 			? { ...previous, horizon: Math.min(previous.horizon, horizon) }
-			: { version: Number(user.libraryVersion), horizon, country: user.country }
+			: { databaseId: this.databaseId, version: Number(user.libraryVersion), horizon, country: user.country }
 	}
 
 	private async mapEntries(rows: VersionedLibraryRow[], country: Country): Promise<LibraryEntry[]> {
