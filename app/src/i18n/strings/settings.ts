@@ -7,7 +7,7 @@ export const settings = {
 		servicesMessage: 'اختر المنصّات التي تشترك فيها، لنعرضها أولًا وتحصر بها جولتك وقائمتك.',
 		noServicesTitle: 'لا منصّات بعد',
 		noServicesMessage: 'تظهر المنصّات هنا حين تتوفّر أعمالها في بلدك.',
-		notifications: 'التنبيهات',
+		notifications: 'الإشعارات',
 		subscription: 'الاشتراك',
 		expertProfile: 'ملفّ الخبير',
 		letterboxd: 'استيراد وتصدير ليتربوكسد',
