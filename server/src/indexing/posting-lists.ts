@@ -35,30 +35,33 @@ export class PostingLists {
 			this.appendByte(key, CONTINUATION_FLAG | (highBits & PAYLOAD_MASK))
 	}
 
-	/** Calls `visitValue` with each value of the list, newest first. */
-	forEachValue(key: number, visitValue: (value: number) => void): void {
-		if (key >= this.lastOffsets.length) return
+	/** Returns the values of the list, newest first. */
+	listValues(key: number): number[] {
+		const values: number[] = []
+		this.decodeValues(key, values)
+		return values
+	}
+
+	/** Writes the values of the list, newest first, to the start of `target`, and returns their count. */
+	decodeValues(key: number, target: number[]): number {
+		if (key >= this.lastOffsets.length) return 0
 		const { bytes, blockSize } = this
 		let offset = this.lastOffsets[key]
 		let value = this.lastValues[key]
 		let code = 0
+		let valueCount = 0
 		while (offset !== 0) {
 			const blockOffset = offset & -blockSize
 			for (; offset >= blockOffset; offset--) {
 				code = (code << PAYLOAD_BITS) | (bytes[offset] & PAYLOAD_MASK)
 				if (bytes[offset] & CONTINUATION_FLAG) continue
-				visitValue(value)
+				target[valueCount++] = value
 				value -= decodeZigzag(code)
 				code = 0
 			}
 			offset = this.previousOffsets[blockOffset / blockSize]
 		}
-	}
-
-	listValues(key: number): number[] {
-		const values: number[] = []
-		this.forEachValue(key, value => values.push(value))
-		return values
+		return valueCount
 	}
 
 	private appendByte(key: number, byte: number): void {

@@ -95,11 +95,11 @@ export class JourneyTitlesService {
 			this.reviews.listTitleReviews(user, titleIds, MAX_REVIEWS_PER_TITLE),
 			this.availability.listOffers(titleIds, user.country, user.serviceIds)
 		])
-		return titles.map((title, position) => ({
-			...title,
-			...synopses[position],
-			reviews: reviews.filter(review => review.titleId === title.id),
-			offers: offers.filter(offer => offer.titleId === title.id)
-		}))
+		return titles.map((title, position) =>
+			Object.assign({}, title, synopses[position], {
+				reviews: reviews.filter(review => review.titleId === title.id),
+				offers: offers.filter(offer => offer.titleId === title.id)
+			})
+		)
 	}
 }

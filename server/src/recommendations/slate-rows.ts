@@ -16,9 +16,11 @@ export type SlateRows = Record<'forYou' | 'newOnStreaming' | 'hiddenGems', Catal
 const listGemIndexes = ({ critics }: Recommender, { followedMeans }: Ranking): Int32Array => {
 	const medianScoreCount = critics.getMedianScoreCount()
 	const gemIndexes: number[] = []
-	for (const index of followedMeans.titleIndexes) {
-		const isLittleKnown = critics.scoreCounts[index] < medianScoreCount
-		if (isLittleKnown && followedMeans.getMean(index) >= MIN_GEM_MEAN - MEAN_TOLERANCE) gemIndexes.push(index)
+	const { titleIndexes, means } = followedMeans
+	for (let position = 0; position < titleIndexes.length; position++) {
+		const index = titleIndexes[position]
+		const isPraised = means[position] >= MIN_GEM_MEAN - MEAN_TOLERANCE
+		if (isPraised && critics.scoreCounts[index] < medianScoreCount) gemIndexes.push(index)
 	}
 	return new Int32Array(gemIndexes)
 }

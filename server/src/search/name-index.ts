@@ -50,6 +50,8 @@ export class NameIndex {
 	private nameLengths: Int32Array = new Int32Array(0)
 	/** The overlap of each name with the query of the current lookup. The buffer is reused between lookups. */
 	private overlaps = new Uint8Array(0)
+	/** A reused buffer for the name ids of one term. */
+	private readonly postings: number[] = []
 
 	addName(name: string, titleIndex: number): void {
 		const knownNameCount = this.names.strings.length
@@ -101,10 +103,12 @@ export class NameIndex {
 		const overlaps = this.overlaps.fill(0)
 		const minOverlap = Math.max(1, Math.floor(terms.length * minOverlapRatio))
 		const nameIds: number[] = []
-		const countName = (nameId: number): void => {
-			if (++overlaps[nameId] === minOverlap) nameIds.push(nameId)
+		const { postings } = this
+		for (const term of terms) {
+			const postingCount = this.nameIdsByTerm.decodeValues(term, postings)
+			for (let position = 0; position < postingCount; position++)
+				if (++overlaps[postings[position]] === minOverlap) nameIds.push(postings[position])
 		}
-		for (const term of terms) this.nameIdsByTerm.forEachValue(term, countName)
 		return nameIds
 	}
 

@@ -122,7 +122,7 @@ export class SearchIndex {
 	private matchNames(pass: MatchPass, query: AnalyzedText, acceptsTitle: TitlePredicate): SearchHit[] {
 		if (query.joined.length < pass.minQueryLength) return []
 		const { names, listNames } = this.fields[pass.field]
-		const lookup = { ...pass, terms: pass.listTerms(query), length: query.joinedStems.length, acceptsTitle }
+		const lookup = { terms: pass.listTerms(query), length: query.joinedStems.length, acceptsTitle, ...pass }
 		const hits: SearchHit[] = []
 		let missCount = 0
 		for (const { name, titleIndexes } of names.findCandidates(lookup)) {

@@ -28,7 +28,9 @@ export class SearchService {
 	searchTitles(user: AuthenticatedUser, query: SearchQuery): Page<SearchResult> {
 		const page = createPage(this.findHits(user, query), query.limit, ({ score, titleId }) => ({ score, titleId }))
 		return {
-			items: page.items.map(hit => ({ ...mapTitle(hit.title, user.country), matchedName: mapMatchedName(hit) })),
+			items: page.items.map(hit =>
+				Object.assign(mapTitle(hit.title, user.country), { matchedName: mapMatchedName(hit) })
+			),
 			nextCursor: page.nextCursor
 		}
 	}

@@ -4,7 +4,7 @@ import { getEnjoyment, type RatingSequence, type TasteModel, type Trends } from 
 const PERIOD_DAYS = 183
 const MAX_PERIOD_COUNT = 48
 /** Trends from -1 to 1 are stored as signed bytes. */
-const TREND_SCALE = 127
+export const TREND_SCALE = 127
 
 const getPeriod = (epochDay: number): number => Math.floor(epochDay / PERIOD_DAYS)
 
@@ -56,8 +56,6 @@ export const computeTrends = (
 	return { popularities, trends: { ...periodRange, values } }
 }
 
-/** Returns a function that gives a row's trend around `epochDay`, from -1 to 1. */
-export const createTrendLookup = (trends: Trends, epochDay: number | null): ((row: number) => number) => {
-	const values = trends.values[getPeriodOffset(trends, epochDay)]
-	return row => values[row] / TREND_SCALE
-}
+/** Returns each row's trend around `epochDay`, multiplied by TREND_SCALE. */
+export const getTrendsByRow = (trends: Trends, epochDay: number | null): Int8Array =>
+	trends.values[getPeriodOffset(trends, epochDay)]

@@ -1,8 +1,8 @@
-import { clamp, sumBy } from 'es-toolkit/math'
+import { sumBy } from 'es-toolkit/math'
 import { ensureLength } from '../../indexing/typed-arrays.ts'
 import type { NeighbourMatrix, TasteModel } from '../model/taste-model.ts'
 import { trainTasteModel } from '../model/train-taste-model.ts'
-import { createTrendLookup } from '../model/trends.ts'
+import { getTrendsByRow, TREND_SCALE } from '../model/trends.ts'
 import { SparseAccumulator } from './sparse-accumulator.ts'
 import type { TasteSeed, ViewerTaste } from './viewer.ts'
 
@@ -111,15 +111,22 @@ export class CollaborativeIndex {
 
 		const { sums, mainContributions, mainSeedIndexes } = matrixSums
 		const scale = (share * knownWeight) / sumBy(seeds, seed => seed.weight) / sums.getMaximum()
-		for (const row of sums.listIndexes())
+		const rows = sums.listIndexes()
+		for (let position = 0; position < rows.length; position++) {
+			const row = rows[position]
 			totals.add(titleIndexes[row], scale * sums.values[row], scale * mainContributions[row], mainSeedIndexes[row])
+		}
 	}
 
 	private addTrends(epochDay: number | null): void {
-		const getTrend = createTrendLookup(this.model.trends, epochDay)
-		const { sums } = this.totals
-		for (const index of sums.listIndexes())
-			sums.values[index] = clamp(sums.values[index] + TREND_WEIGHT * getTrend(this.rowsByTitleIndex[index]), 0, 1)
+		const trends = getTrendsByRow(this.model.trends, epochDay)
+		const { values } = this.totals.sums
+		const indexes = this.totals.sums.listIndexes()
+		for (let position = 0; position < indexes.length; position++) {
+			const index = indexes[position]
+			const score = values[index] + (TREND_WEIGHT / TREND_SCALE) * trends[this.rowsByTitleIndex[index]]
+			values[index] = Math.min(Math.max(score, 0), 1)
+		}
 	}
 
 	private penalizeNeighbours(seed: TasteSeed): void {

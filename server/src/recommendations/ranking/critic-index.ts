@@ -1,53 +1,59 @@
 import { sum } from 'es-toolkit/math'
-import type { CatalogueScore, TitleChange } from '../../catalogue/catalogue.types.ts'
+import type { CatalogueScore, CatalogueTitle, TitleChange } from '../../catalogue/catalogue.types.ts'
 import { ensureLength } from '../../indexing/typed-arrays.ts'
 import { SparseAccumulator } from './sparse-accumulator.ts'
-
-/** One critic's scores as index-aligned arrays. */
-interface PackedScores {
-	titleIndexes: Int32Array
-	scores: Float32Array
-	weights: Float32Array
-}
-
-interface CriticEntry {
-	scoresByTitleIndex: Map<number, CatalogueScore>
-	/** Built on first use and discarded when a score changes. */
-	packed?: PackedScores
-}
 
 export interface FollowedMeans {
 	/** The titles that at least one followed critic scored. */
 	titleIndexes: Int32Array
-	/** Returns the weighted mean out of 10. `titleIndex` must be in `titleIndexes`. */
-	getMean: (titleIndex: number) => number
+	/** The weighted mean out of 10 of each of `titleIndexes`, by position. */
+	means: Float32Array
 }
 
-const packScores = ({ scoresByTitleIndex }: CriticEntry): PackedScores => {
-	const scores = [...scoresByTitleIndex.values()]
-	return {
-		titleIndexes: new Int32Array([...scoresByTitleIndex.keys()]),
-		scores: new Float32Array(scores.map(({ score }) => score)),
-		weights: new Float32Array(scores.map(({ weight }) => weight))
+/** One critic's scores, in no order, as index-aligned arrays whose first `count` elements are in use. */
+class ScoreList {
+	count = 0
+	titleIndexes = new Int32Array(0)
+	scores = new Float32Array(0)
+	weights = new Float32Array(0)
+
+	addScore(titleIndex: number, { score, weight }: CatalogueScore): void {
+		const position = this.count++
+		this.titleIndexes = ensureLength(this.titleIndexes, this.count)
+		this.scores = ensureLength(this.scores, this.count)
+		this.weights = ensureLength(this.weights, this.count)
+		this.titleIndexes[position] = titleIndex
+		this.scores[position] = score
+		this.weights[position] = weight
+	}
+
+	removeScore(titleIndex: number): void {
+		const position = this.titleIndexes.indexOf(titleIndex)
+		const lastPosition = --this.count
+		for (const column of [this.titleIndexes, this.scores, this.weights]) column[position] = column[lastPosition]
 	}
 }
+
+const listIndexedScores = (title: CatalogueTitle | undefined): CatalogueScore[] =>
+	title && !title.isRemoved ? title.scores : []
 
 /** The catalogue's scores, inverted by critic. */
 export class CriticIndex {
 	/** The number of scores of each title. */
 	scoreCounts = new Int32Array(0)
 
-	private readonly entriesByCriticId = new Map<string, CriticEntry>()
+	private readonly listsByCriticId = new Map<string, ScoreList>()
 	/** Element N is the number of titles that have N scores. Element 0 stays zero. */
 	private scoreCountHistogram = new Int32Array(0)
 	private readonly weightSums = new SparseAccumulator()
 	private scoreSums = new Float32Array(0)
+	private means = new Float32Array(0)
 
 	applyChange({ previous, current }: TitleChange): void {
 		const { index } = current
-		const scores = current.isRemoved ? [] : current.scores
-		for (const { criticId } of previous?.scores ?? []) this.getScoresForUpdate(criticId).delete(index)
-		for (const score of scores) this.getScoresForUpdate(score.criticId).set(index, score)
+		const scores = listIndexedScores(current)
+		for (const { criticId } of listIndexedScores(previous)) this.getScoreList(criticId).removeScore(index)
+		for (const score of scores) this.getScoreList(score.criticId).addScore(index, score)
 
 		this.scoreCounts = ensureLength(this.scoreCounts, index + 1)
 		this.scoreCountHistogram = ensureLength(this.scoreCountHistogram, scores.length + 1)
@@ -71,26 +77,28 @@ export class CriticIndex {
 	/** The result is backed by shared buffers and is valid until the next call. */
 	computeFollowedMeans(criticIds: string[]): FollowedMeans {
 		this.scoreSums = ensureLength(this.scoreSums, this.scoreCounts.length)
-		const { scoreSums, weightSums } = this
+		this.means = ensureLength(this.means, this.scoreCounts.length)
+		const { scoreSums, weightSums, means } = this
 		weightSums.reset(this.scoreCounts.length)
 		for (const criticId of criticIds) {
-			const entry = this.entriesByCriticId.get(criticId)
-			if (!entry) continue
-			const { titleIndexes, scores, weights } = (entry.packed ??= packScores(entry))
-			for (let position = 0; position < titleIndexes.length; position++) {
+			const { count, titleIndexes, scores, weights } = this.getScoreList(criticId)
+			for (let position = 0; position < count; position++) {
 				const index = titleIndexes[position]
 				if (weightSums.values[index] === 0) scoreSums[index] = 0
 				weightSums.add(index, weights[position])
 				scoreSums[index] += scores[position] * weights[position]
 			}
 		}
-		return { titleIndexes: weightSums.listIndexes(), getMean: index => scoreSums[index] / weightSums.values[index] }
+
+		const titleIndexes = weightSums.listIndexes()
+		for (let position = 0; position < titleIndexes.length; position++)
+			means[position] = scoreSums[titleIndexes[position]] / weightSums.values[titleIndexes[position]]
+		return { titleIndexes, means }
 	}
 
-	private getScoresForUpdate(criticId: string): Map<number, CatalogueScore> {
-		const scoresByTitleIndex =
-			this.entriesByCriticId.get(criticId)?.scoresByTitleIndex ?? new Map<number, CatalogueScore>()
-		this.entriesByCriticId.set(criticId, { scoresByTitleIndex })
-		return scoresByTitleIndex
+	private getScoreList(criticId: string): ScoreList {
+		const list = this.listsByCriticId.get(criticId) ?? new ScoreList()
+		this.listsByCriticId.set(criticId, list)
+		return list
 	}
 }

@@ -2,7 +2,7 @@ import { type Country, WHATS_NEW_DAY_COUNT } from '@sahra/contract'
 import type { CatalogueTitle, TitleChange } from '../../catalogue/catalogue.types.ts'
 import { ensureLength } from '../../indexing/typed-arrays.ts'
 import { CollaborativeIndex, type IndexedModel } from './collaborative-index.ts'
-import { CriticIndex } from './critic-index.ts'
+import { CriticIndex, type FollowedMeans } from './critic-index.ts'
 import { FeatureIndex } from './feature-index.ts'
 import { computeRecency, FORMULA_WEIGHTS, type FormulaWeights, MAX_CRITIC_SCORE, TASTE_SHARES } from './formula.ts'
 import type { Ranking } from './ranking.ts'
@@ -54,10 +54,7 @@ export class Recommender {
 		partialScores.set(this.getBaseline(viewer).scores)
 
 		const followedMeans = this.critics.computeFollowedMeans(viewer.followedCriticIds)
-		for (const index of followedMeans.titleIndexes) {
-			const criticTerm = followedMeans.getMean(index) / MAX_CRITIC_SCORE
-			partialScores[index] += weights.critics * (criticTerm - columns.fallbackCriticTerms[index])
-		}
+		this.replaceCriticTerms(partialScores, followedMeans)
 
 		const collaborative = this.collaborative.computeScores(viewer, this.titles.length)
 		collaborative.scores.addTo(partialScores, weights.taste * TASTE_SHARES.collaborative)
@@ -75,6 +72,15 @@ export class Recommender {
 		const baseline = cached?.day === today ? cached : this.computeBaseline(country, today)
 		this.baselinesByCountry.set(country, baseline)
 		return baseline
+	}
+
+	/** Replaces the baseline's fallback critic term with the followed critics' mean, where there is one. */
+	private replaceCriticTerms(scores: Float32Array, { titleIndexes, means }: FollowedMeans): void {
+		const { fallbackCriticTerms } = this.columns
+		for (let position = 0; position < titleIndexes.length; position++) {
+			const index = titleIndexes[position]
+			scores[index] += this.weights.critics * (means[position] / MAX_CRITIC_SCORE - fallbackCriticTerms[index])
+		}
 	}
 
 	private computeBaseline(country: Country, day: number): CountryBaseline {
