@@ -1,5 +1,6 @@
 import { Module } from '@nestjs/common'
 import { TypeOrmModule } from '@nestjs/typeorm'
+import { ImportRunner } from '../importer/import-runner.ts'
 import { AvailabilityService } from './availability.service.ts'
 import { CinemasService } from './cinemas.service.ts'
 import { FeedListingEntity } from './feeds/feed-listing.entity.ts'
@@ -14,7 +15,14 @@ import { WhatsNewService } from './whats-new.service.ts'
 @Module({
 	imports: [TypeOrmModule.forFeature([OfferEntity, ShowtimeEntity, FeedSourceEntity, FeedListingEntity])],
 	controllers: [ListingsController],
-	providers: [AvailabilityService, CinemasService, WhatsNewService, StreamingServicesService, FeedsService],
-	exports: [AvailabilityService, FeedsService]
+	providers: [
+		AvailabilityService,
+		CinemasService,
+		WhatsNewService,
+		StreamingServicesService,
+		FeedsService,
+		ImportRunner
+	],
+	exports: [AvailabilityService, FeedsService, ImportRunner]
 })
 export class ListingsModule {}

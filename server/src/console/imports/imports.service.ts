@@ -8,9 +8,8 @@ import {
 	listFieldChanges
 } from '@sahra/contract'
 import { pickBy } from 'es-toolkit/object'
-import { DataSource } from 'typeorm'
 import { CatalogueStore } from '../../catalogue/catalogue.store.ts'
-import { importFile } from '../../importer/import-file.ts'
+import { ImportRunner } from '../../importer/import-runner.ts'
 import { FeedsService } from '../../listings/feeds/feeds.service.ts'
 import { Clock } from '../../platform/clock.ts'
 import { AuditService } from '../audit/audit.service.ts'
@@ -26,7 +25,7 @@ const listRowCounts = (report: object): FieldChange[] =>
 @Injectable()
 export class ConsoleImportsService {
 	constructor(
-		private readonly dataSource: DataSource,
+		private readonly importRunner: ImportRunner,
 		private readonly feeds: FeedsService,
 		private readonly catalogue: CatalogueStore,
 		private readonly audit: AuditService,
@@ -39,7 +38,8 @@ export class ConsoleImportsService {
 		{ name, content }: FileUpload
 	): Promise<ImportReport> {
 		const isDryRun = mode === 'dry-run'
-		const report = await importFile(this.dataSource, { kind, fileName: name, content, now: this.clock.now(), isDryRun })
+		const request = { kind, fileName: name, content, now: this.clock.now(), isDryRun }
+		const report = await this.importRunner.runTask('importFile', request)
 		if (isDryRun) return report
 		const label = { ar: name, en: name }
 		await this.audit.addEntry({ editorId, action: 'import', resource: kind, label, changes: listRowCounts(report) })

@@ -4,12 +4,12 @@ import type { FeedRunInput, FeedSource } from '@sahra/contract'
 import { Repository } from 'typeorm'
 import { CatalogueStore } from '../../catalogue/catalogue.store.ts'
 import { ApiError, INTERNAL_ERROR, NOT_FOUND } from '../../http/api-error.ts'
+import { ImportRunner } from '../../importer/import-runner.ts'
 import { JobsService } from '../../jobs/jobs.service.ts'
 import { Clock } from '../../platform/clock.ts'
 import { TableError } from '../../tables/index.ts'
-import { applyFeed, defineFeedImport } from './apply-feed.ts'
+import { downloadFeed } from './download-feed.ts'
 import { FeedSourceEntity } from './feed-source.entity.ts'
-import { readFeed } from './read-feed.ts'
 
 const REFRESH_JOB_NAME = 'refresh-feed'
 
@@ -20,6 +20,7 @@ export class FeedsService {
 
 	constructor(
 		@InjectRepository(FeedSourceEntity) private readonly sources: Repository<FeedSourceEntity>,
+		private readonly importRunner: ImportRunner,
 		private readonly catalogue: CatalogueStore,
 		private readonly clock: Clock,
 		private readonly jobs: JobsService
@@ -50,7 +51,8 @@ export class FeedsService {
 		const source = await this.requireSource(sourceId)
 		const now = this.clock.now()
 		try {
-			await this.refreshSource(source, now, options)
+			const file = await downloadFeed(source.url)
+			await this.importRunner.runTask('importFeed', { source, options, now, ...file })
 		} catch (error) {
 			if (!(error instanceof TableError)) this.logger.error(error)
 			const { code, message } = error instanceof TableError ? error.definition : INTERNAL_ERROR
@@ -69,17 +71,6 @@ export class FeedsService {
 		const source = await this.sources.findOneBy({ id: sourceId })
 		if (!source) throw new ApiError(NOT_FOUND)
 		return source
-	}
-
-	private async refreshSource(source: FeedSourceEntity, now: Date, options: FeedRunInput): Promise<void> {
-		const definition = defineFeedImport(source.kind, now)
-		const table = await readFeed(source, definition)
-		await this.sources.manager.transaction(async manager => {
-			// Updating the source first locks it against deletion until the transaction ends.
-			await manager.update(FeedSourceEntity, source.id, { lastRunAt: now, lastSuccessAt: now, lastError: null })
-			const lastResult = await applyFeed(manager, { source, definition, table, now, ...options })
-			await manager.update(FeedSourceEntity, source.id, { lastResult })
-		})
 	}
 
 	/** Throws after a failed run, which makes pg-boss retry it. */
