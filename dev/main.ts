@@ -4,11 +4,12 @@ import { createServer as createViteServer } from 'vite'
 import { CatalogueStore } from '../server/src/catalogue/catalogue.store.ts'
 import { migrateDatabase } from '../server/src/database/data-source.ts'
 import { FeedsService } from '../server/src/listings/feeds/feeds.service.ts'
-import { runEntryPoint } from '../server/src/platform/startup-error.ts'
+import { runEntryPoint, StartupError } from '../server/src/platform/startup-error.ts'
 import { createDatabaseIfMissing, getDevDatabaseUrl } from './database.ts'
 import { createTestLogins, loadDemoCatalogue, TEST_LOGINS } from './demo/load-demo-data.ts'
 import { startDevServer } from './dev-server.ts'
 import { LOOPBACK_HOST, serveInbox, startInbox } from './inbox.ts'
+import { assertPortsFree } from './ports.ts'
 import { createApiProxy, createPreviewConfig } from './preview-config.ts'
 import { startSampleFeeds } from './sample-feeds.ts'
 
@@ -16,8 +17,20 @@ const PORTS = { api: 3000, preview: 5173, console: 5174, inbox: 8025 }
 
 const formatUrl = (port: number): string => `http://${LOOPBACK_HOST}:${port}`
 
+const parseOptions = (): { empty?: boolean } => {
+	try {
+		return parseArgs({ options: { empty: { type: 'boolean' } } }).values
+	} catch {
+		throw new StartupError('Usage: npm run dev [-- --empty]')
+	}
+}
+
+// Vite and Babel read the shell's NODE_ENV: 'test' disables the Unistyles plugin, and 'production' hot reloading.
+process.env.NODE_ENV = 'development'
+
 await runEntryPoint(async () => {
-	const { values: options } = parseArgs({ options: { empty: { type: 'boolean' } } })
+	const options = parseOptions()
+	await assertPortsFree(PORTS)
 	const databaseUrl = getDevDatabaseUrl()
 	await createDatabaseIfMissing(databaseUrl)
 	await migrateDatabase(databaseUrl)
@@ -42,7 +55,13 @@ await runEntryPoint(async () => {
 
 	const preview = await createViteServer({
 		...createPreviewConfig('development'),
-		server: { host: LOOPBACK_HOST, port: PORTS.preview, strictPort: true, proxy: createApiProxy(formatUrl(PORTS.api)) }
+		server: {
+			host: LOOPBACK_HOST,
+			port: PORTS.preview,
+			strictPort: true,
+			proxy: createApiProxy(formatUrl(PORTS.api)),
+			warmup: { clientFiles: ['main.tsx'] }
+		}
 	})
 	await preview.listen()
 	const editorConsole = await createViteServer({ configFile: 'console/vite.config.ts', logLevel: 'warn' })

@@ -21,6 +21,10 @@ const UNISTYLES_COMPONENTS = [
 	'View'
 ]
 
+/** The dependency optimizer needs its own instance, because it merges these modules into chunks with other names. */
+const createGestureWorkletsPlugin = (): ReturnType<typeof babel> =>
+	babel({ include: /react-native-gesture-handler\/.*\.js$/, exclude: [], plugins: ['react-native-worklets/plugin'] })
+
 export const createApiProxy = (apiUrl: string): Record<string, ProxyOptions> => ({
 	'/api/': { target: apiUrl, rewrite: url => url.slice('/api'.length) }
 })
@@ -45,16 +49,17 @@ export const createPreviewConfig = (mode: 'development' | 'production'): InlineC
 				include: /app\/src\/.*\.tsx$/,
 				plugins: [['react-native-unistyles/plugin', { root: 'app/src' }], 'react-native-worklets/plugin']
 			}),
-			babel({
-				include: /react-native-gesture-handler.*\.js($|\?)/,
-				exclude: [],
-				plugins: ['react-native-worklets/plugin']
-			}),
+			createGestureWorkletsPlugin(),
 			react()
 		],
 		optimizeDeps: {
 			include: UNISTYLES_COMPONENTS.map(name => `react-native-unistyles/components/native/${name}`),
-			rolldownOptions: { resolve: { extensions: EXTENSIONS }, moduleTypes: MODULE_TYPES, transform: { define } }
+			rolldownOptions: {
+				plugins: [createGestureWorkletsPlugin()],
+				resolve: { extensions: EXTENSIONS },
+				moduleTypes: MODULE_TYPES,
+				transform: { define }
+			}
 		},
 		build: {
 			minify: false,
