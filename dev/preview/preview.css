@@ -34,3 +34,12 @@ body,
 * {
 	scrollbar-width: none;
 }
+
+/*
+ * React Navigation's web build hides a covered screen with an inline `display: none`. FlashList then measures its rows
+ * as 0 high and renders all of them, which freezes the page. A covered screen keeps its layout, as it does on a phone.
+ */
+#root div[style*='display: none'] {
+	display: flex !important;
+	visibility: hidden;
+}
