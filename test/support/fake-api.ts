@@ -1,8 +1,17 @@
 import { randomUUID } from 'node:crypto'
-import { convertEditToChange, EMPTY_LIBRARY_STATE, libraryEditSchema, mergeLibraryChange } from '@sahra/contract'
-import { ApiRequestError, NETWORK_FAILURE_STATUS } from '../../app/src/services/api.ts'
+import {
+	convertEditToChange,
+	EMPTY_LIBRARY_STATE,
+	libraryEditSchema,
+	mergeLibraryChange,
+	titleSummarySchema
+} from '@sahra/contract'
+import { NETWORK_FAILURE_STATUS } from '../../app/src/services/api.ts'
+import { addActionRoutes, addCatalogueRoutes, createError, createFakeCatalogue } from './fake-routes.ts'
 
-const createError = (status, message) => new ApiRequestError({ status, code: `status_${status}`, message })
+/** The code that signs in any e-mail address. */
+export const SIGN_IN_CODE = '123456'
+
 const createNetworkError = () => createError(NETWORK_FAILURE_STATUS, '')
 
 /** How a request behaves. Each behaviour receives a function that delivers the request and returns the response. */
@@ -22,17 +31,18 @@ export const BEHAVIOURS = {
 }
 
 export const createRefusal =
-	(status, message = 'Refused.') =>
+	(status, message = 'Refused.', code?) =>
 	() => {
-		throw createError(status, message)
+		throw createError(status, message, code)
 	}
 
 /** Delays the request until `promise` resolves. */
 export const createDelay = promise => deliverRequest => promise.then(deliverRequest)
 
-/** An in-memory server for the account and library routes. `addRoute` adds others, and the rest respond 404. */
+/** An in-memory server for the API's main routes. `addRoute` adds others, and the rest respond 404. */
 export function createFakeApi() {
-	const titles = new Map()
+	const catalogue = createFakeCatalogue()
+	const usersByToken = new Map()
 	const librariesByUserId = new Map()
 	const routes = []
 	let version = 0
@@ -43,7 +53,7 @@ export function createFakeApi() {
 	}
 
 	function routeRequest(user, { method = 'GET', url, params = {}, body }) {
-		if (!user) throw createError(401, 'Sign in to continue.')
+		if (!user && !url.startsWith('/auth/')) throw createError(401, 'Sign in to continue.')
 		for (const { expression, handleRequest } of routes) {
 			const match = expression.exec(`${method} ${url}`)
 			if (match) return structuredClone(handleRequest({ user, id: match[1], params, body }))
@@ -51,13 +61,51 @@ export function createFakeApi() {
 		throw createError(404, 'We could not find that.')
 	}
 
+	function createUser(values) {
+		const profile = { id: randomUUID(), email: null, phone: null, displayName: '', language: 'en', country: 'SA' }
+		const access = { tier: 'free', expertVerified: false, isEditor: false }
+		const user = { ...profile, ...access, serviceIds: [], createdAt: new Date().toISOString(), ...values }
+		librariesByUserId.set(user.id, new Map())
+		return user
+	}
+
+	/** One value serves as both tokens. */
+	function createSession(user, isNewUser = false) {
+		const token = randomUUID()
+		usersByToken.set(token, user)
+		return { sessionToken: token, refreshToken: token, user: { ...user }, isNewUser }
+	}
+
+	function signInUser(email, { language, country }) {
+		const existingUser = [...usersByToken.values()].find(user => user.email === email)
+		return createSession(existingUser ?? createUser({ email, language, country }), !existingUser)
+	}
+
+	addRoute('POST /auth/email', ({ body }) => {
+		if (body.code === undefined) return { expiresInSeconds: 600 }
+		if (body.code !== SIGN_IN_CODE) throw createError(422, 'That code is not right.')
+		return signInUser(body.email, body)
+	})
+	addRoute('POST /auth/apple', ({ body }) => signInUser(`${body.identityToken}@apple.example`, body))
+	addRoute('POST /auth/refresh', ({ body }) => {
+		if (!usersByToken.has(body.refreshToken)) throw createError(401, 'Sign in to continue.')
+		return createSession(usersByToken.get(body.refreshToken))
+	})
+
 	addRoute('GET /me', ({ user }) => user)
 	addRoute('PUT /me', ({ user, body }) => Object.assign(user, body))
+	addRoute('DELETE /me', ({ user }) => {
+		librariesByUserId.delete(user.id)
+		for (const [token, tokenUser] of usersByToken) if (tokenUser === user) usersByToken.delete(token)
+	})
+
+	addCatalogueRoutes(addRoute, catalogue)
+	addActionRoutes(addRoute, catalogue)
 
 	addRoute('PUT /library/:id', ({ user, id, body }) => {
-		if (!titles.has(id)) throw createError(404, 'We could not find that.')
+		const title = titleSummarySchema.parse(catalogue.requireTitle(id))
 		const library = librariesByUserId.get(user.id)
-		const emptyEntry = { ...EMPTY_LIBRARY_STATE, userId: user.id, titleId: id, source: 'app', title: titles.get(id) }
+		const emptyEntry = { ...EMPTY_LIBRARY_STATE, userId: user.id, titleId: id, source: 'app', title }
 		const change = convertEditToChange(libraryEditSchema.parse(body))
 		const entry = mergeLibraryChange(library.get(id)?.entry ?? emptyEntry, change)
 		library.set(id, { entry, version: ++version })
@@ -77,31 +125,16 @@ export function createFakeApi() {
 		}
 	})
 
-	const usersByToken = new Map()
-
 	return {
 		addRoute,
 		getEntry: (userId, titleId) => librariesByUserId.get(userId).get(titleId)?.entry,
 		/** Handles `request` as if it came from another device of `account`. */
 		sendRequest: (account, request) => routeRequest(usersByToken.get(account.sessionToken), request),
 
-		createTitle(values?) {
-			const id = String(titles.size + 1)
-			const defaults = { type: 'movie', titleAr: '', titleEn: `Film ${id}`, year: 2000, genres: [], tone: [] }
-			titles.set(id, { id, ...defaults, posterUrl: null, appRating: null, services: [], ...values })
-			return titles.get(id)
-		},
-
+		createTitle: catalogue.createTitle,
+		createReview: catalogue.createReview,
 		/** Returns the SignInResult of a new account. */
-		createAccount(values?) {
-			const profile = { id: randomUUID(), email: null, phone: null, displayName: '', language: 'en', country: 'SA' }
-			const access = { tier: 'free', expertVerified: false, isEditor: false }
-			const user = { ...profile, ...access, serviceIds: [], createdAt: new Date().toISOString(), ...values }
-			const sessionToken = randomUUID()
-			usersByToken.set(sessionToken, { ...user })
-			librariesByUserId.set(user.id, new Map())
-			return { sessionToken, refreshToken: randomUUID(), user, isNewUser: false }
-		},
+		createAccount: (values?) => createSession(createUser(values)),
 
 		/** Returns an ApiClient that authenticates with `tokenVault` and records its `requests`. */
 		createClient(tokenVault) {
