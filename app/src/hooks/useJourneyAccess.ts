@@ -22,7 +22,9 @@ export const usePrepareNewJourney = (): ((quota: JourneyQuota) => boolean) => {
 	const tier = useAppSelector(selectTier)
 
 	return ({ runsLeft, resetsOn }) => {
-		const isAllowed = tier !== 'free' || runsLeft !== 0
+		// A stored quota can be from last month. The server enforces the exact boundary.
+		const hasQuotaReset = new Date() >= new Date(`${resetsOn}T00:00:00`)
+		const isAllowed = tier !== 'free' || runsLeft !== 0 || hasQuotaReset
 		dispatch(
 			isAllowed
 				? journeyClosed()

@@ -3,10 +3,10 @@ import { BracketStep, MoodStep, ResultStep } from '@components/organisms/tonight
 import { useRemoteRunId } from '@hooks'
 import type { ScreenProps } from '@navigation'
 import { getNextPair, MOODS } from '@sahra/contract'
-import { useAppSelector } from '@store'
+import { useAppDispatch, useAppSelector } from '@store'
 import { useGetSlateQuery } from '@store/catalogue'
-import { selectClosedRunId, selectJourneyRun, useGetJourneyQuery } from '@store/journey'
-import type { FC } from 'react'
+import { selectClosedRunId, selectJourneyRun, tonightOpened, useGetJourneyQuery } from '@store/journey'
+import { type FC, useLayoutEffect } from 'react'
 import { useTranslation } from 'react-i18next'
 
 /** Loads a run that was started on another device. The journey slice stores the response. */
@@ -23,9 +23,11 @@ const RemoteRunLoader: FC<{ runId: string }> = ({ runId }) => {
 }
 
 export const TonightScreen: FC<ScreenProps<'Tonight'>> = ({ route }) => {
+	const dispatch = useAppDispatch()
 	const run = useAppSelector(selectJourneyRun)
 	const closedRunId = useAppSelector(selectClosedRunId)
 	const remoteRunId = useRemoteRunId(useGetSlateQuery().currentData?.journey)
+	useLayoutEffect(() => void dispatch(tonightOpened()), [dispatch])
 
 	if (run) {
 		const pair = getNextPair(run.candidates, run.picks)

@@ -1,8 +1,9 @@
 import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit'
 import { getNextPair, JOURNEY_ENDED, journeyRunSchema } from '@sahra/contract'
-import { signedOut } from '@store'
+import { signedIn, signedOut } from '@store'
 import { z } from 'zod'
 import { journeyApi } from './journey.api'
+import { isRunFinished, mergeRun } from './journey.merge'
 
 export const journeyStateSchema = z.object({
 	/** The run on screen. Its `picks` are applied locally first, so they can be ahead of the server's. */
@@ -17,10 +18,21 @@ type JourneyState = z.infer<typeof journeyStateSchema>
 const initialState: JourneyState = { run: null, lastActiveAt: 0, closedRunId: null }
 
 const { startJourney, getJourney, savePicks, swapCandidate } = journeyApi.endpoints
+const isRunResponse = isAnyOf(
+	startJourney.matchFulfilled,
+	getJourney.matchFulfilled,
+	savePicks.matchFulfilled,
+	swapCandidate.matchFulfilled
+)
 
 const closeRun = (state: JourneyState): void => {
 	state.closedRunId = state.run?.id ?? state.closedRunId
 	state.run = null
+}
+
+/** A result that was reached offline stays on screen, even though the server has abandoned its run. */
+const closeUnfinishedRun = (state: JourneyState): void => {
+	if (state.run && !isRunFinished(state.run)) closeRun(state)
 }
 
 const journeySlice = createSlice({
@@ -34,31 +46,39 @@ const journeySlice = createSlice({
 			run.picks.push(payload.titleId)
 			state.lastActiveAt = payload.pickedAt
 		},
-		journeyClosed: closeRun
+		journeyClosed: closeRun,
+		/** A stored result belongs to an earlier visit to Tonight. */
+		tonightOpened: state => {
+			if (state.run && isRunFinished(state.run)) closeRun(state)
+		}
 	},
 	extraReducers: builder =>
 		builder
-			.addCase(signedOut, () => initialState)
+			// The process may have been killed before a sign-out was stored, so signing in clears the run too.
+			.addMatcher(isAnyOf(signedOut, signedIn), () => initialState)
 			.addMatcher(isAnyOf(startJourney.matchFulfilled, getJourney.matchFulfilled), (state, { payload, meta }) => {
+				if (payload.id === state.run?.id || payload.id === state.closedRunId) return
 				state.run = payload
 				state.lastActiveAt = meta.fulfilledTimeStamp
-				if (payload.state === 'abandoned') closeRun(state)
 			})
-			.addMatcher(swapCandidate.matchFulfilled, (state, { payload, meta }) => {
-				if (state.run?.id !== payload.id) return
-				state.run = { ...payload, picks: state.run.picks }
+			.addMatcher(swapCandidate.matchFulfilled, (state, { meta }) => {
 				state.lastActiveAt = meta.fulfilledTimeStamp
 			})
+			.addMatcher(isRunResponse, (state, { payload }) => {
+				if (state.run?.id !== payload.id) return
+				if (payload.state === 'abandoned') closeUnfinishedRun(state)
+				else state.run = mergeRun(state.run, payload)
+			})
 			.addMatcher(isAnyOf(savePicks.matchRejected, swapCandidate.matchRejected), (state, { payload, meta }) => {
-				if (payload?.code === JOURNEY_ENDED && meta.arg.originalArgs.runId === state.run?.id) closeRun(state)
+				if (payload?.code === JOURNEY_ENDED && meta.arg.originalArgs.runId === state.run?.id) closeUnfinishedRun(state)
 			}),
 	selectors: {
 		selectJourneyRun: state => state.run,
 		selectClosedRunId: state => state.closedRunId,
-		selectHasUnfinishedRun: ({ run }) => run !== null && getNextPair(run.candidates, run.picks) !== null
+		selectHasUnfinishedRun: ({ run }) => run !== null && !isRunFinished(run)
 	}
 })
 
-export const { journeyRestored, candidatePicked, journeyClosed } = journeySlice.actions
+export const { journeyRestored, candidatePicked, journeyClosed, tonightOpened } = journeySlice.actions
 export const { selectJourneyRun, selectClosedRunId, selectHasUnfinishedRun } = journeySlice.selectors
 export const journeyReducer = journeySlice.reducer

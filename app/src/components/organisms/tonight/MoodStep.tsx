@@ -1,8 +1,8 @@
 import { Button, Text } from '@components/atoms'
 import { Banner, Screen, ScrollContent } from '@components/molecules'
 import { WifiOffIcon } from '@icons'
-import type { JourneyFilters, Mood } from '@sahra/contract'
-import { getErrorMessage, useAppSelector } from '@store'
+import { type JourneyFilters, type Mood, TIER_REQUIRED } from '@sahra/contract'
+import { getErrorMessage, isApiFailure, useAppSelector } from '@store'
 import { useStartJourneyMutation } from '@store/journey'
 import { selectIsOnline } from '@store/network'
 import { type FC, useState } from 'react'
@@ -19,11 +19,13 @@ export const MoodStep: FC<{ initialMood?: Mood }> = ({ initialMood }) => {
 	// One id per visit to this step, so a retry or a double tap costs one run.
 	const [runId] = useState(() => createUuid())
 	const [startJourney, { error, isLoading }] = useStartJourneyMutation()
+	// The upgrade sheet explains this failure, and a banner would outlast the upgrade.
+	const isTierFailure = isApiFailure(error) && error.code === TIER_REQUIRED
 
 	const footer = (
 		<>
 			{!isOnline && <Banner isError icon={WifiOffIcon} message={t('offline')} />}
-			{isOnline && error && <Banner isError message={getErrorMessage(error)} />}
+			{isOnline && error && !isTierFailure && <Banner isError message={getErrorMessage(error)} />}
 			<Button
 				label={t('begin')}
 				variant='tonight'
