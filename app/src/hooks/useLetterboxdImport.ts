@@ -3,16 +3,13 @@ import {
 	type ImportJob,
 	LETTERBOXD_FILES_FIELD,
 	MAX_LETTERBOXD_UPLOAD_BYTES,
-	MAX_LETTERBOXD_UPLOAD_MEGABYTES,
-	RUNNING_IMPORT_STATES
+	MAX_LETTERBOXD_UPLOAD_MEGABYTES
 } from '@sahra/contract'
 import { type PickedFiles, useServices } from '@services'
-import { getErrorMessage, useAppDispatch } from '@store'
-import { letterboxdApi, refreshImportedData, useGetImportJobQuery, useStartImportMutation } from '@store/letterboxd'
-import { useEffect, useState } from 'react'
+import { getErrorMessage } from '@store'
+import { isJobRunning, useGetImportJobQuery, useStartImportMutation } from '@store/letterboxd'
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-
-const POLLING_INTERVAL_MS = 500
 
 interface LetterboxdImport {
 	job: ImportJob | null
@@ -23,19 +20,10 @@ interface LetterboxdImport {
 	chooseFiles: () => Promise<void>
 }
 
-const isJobRunning = (job: ImportJob | null): boolean => job !== null && RUNNING_IMPORT_STATES.includes(job.state)
-
-/** Polls `initialJob` until it ends, then reloads what it imported. Returns the job's latest state. */
+/** Returns the latest state of `initialJob`, which the store polls until it ends. */
 const useJobProgress = (initialJob: ImportJob | null): ImportJob | null => {
-	const dispatch = useAppDispatch()
 	const importId = initialJob && isJobRunning(initialJob) ? initialJob.id : skipToken
-	const job = letterboxdApi.endpoints.getImportJob.useQueryState(importId).currentData ?? initialJob
-	const hasEnded = isJobRunning(initialJob) && !isJobRunning(job)
-	useGetImportJobQuery(importId, { pollingInterval: hasEnded ? 0 : POLLING_INTERVAL_MS })
-	useEffect(() => {
-		if (hasEnded) dispatch(refreshImportedData())
-	}, [dispatch, hasEnded])
-	return job
+	return useGetImportJobQuery(importId).currentData ?? initialJob
 }
 
 /** Picks and uploads export files. Follows that import, or `latestJob` until one is started. */

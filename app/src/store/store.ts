@@ -3,6 +3,7 @@ import type { Services } from '@services'
 import { baseApi } from './baseApi'
 import { initializeCache } from './cache'
 import { initializeJourney } from './journey'
+import { initializeLetterboxd } from './letterboxd'
 import { initializeLibrary } from './library'
 import { appStarted } from './lifecycle.actions'
 import { initializeNetwork } from './network'
@@ -18,6 +19,7 @@ export type AppStore = Store<RootState> & { dispatch: AppDispatch }
 const FEATURE_INITIALIZERS: ((context: FeatureContext) => void | Promise<void>)[] = [
 	initializeCache,
 	initializeJourney,
+	initializeLetterboxd,
 	initializeLibrary,
 	initializeNetwork,
 	initializeNotifications,

@@ -1,2 +1,3 @@
 export * from './letterboxd.actions'
 export * from './letterboxd.api'
+export * from './letterboxd.listeners'
