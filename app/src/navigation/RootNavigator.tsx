@@ -7,7 +7,7 @@ import { createNavigationTheme } from '@theme'
 import { type FC, useMemo } from 'react'
 import { View } from 'react-native'
 import { StyleSheet, useUnistyles } from 'react-native-unistyles'
-import { LINKING } from './linking'
+import { useLinkingProps } from './linking'
 import { MainNavigator } from './MainNavigator'
 import { UpgradeSheet } from './modals/UpgradeSheet'
 import { NoticeLinkHandler } from './NoticeLinkHandler'
@@ -22,13 +22,15 @@ export const RootNavigator: FC = () => {
 	const isSignedIn = useAppSelector(state => selectUser(state) !== null)
 	const hasCountry = useAppSelector(state => selectCountry(state) !== null)
 	const isCriticPickerPending = useAppSelector(selectIsCriticPickerPending)
+	const isOnboarded = isSignedIn && !isCriticPickerPending
+	const linkingProps = useLinkingProps(!isOnboarded)
 	const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme])
 	const containerProps = { theme: navigationTheme, direction, documentTitle: { enabled: false } }
 
 	return (
 		<View style={styles.root}>
-			{isSignedIn && !isCriticPickerPending ? (
-				<NavigationContainer key='main' {...containerProps} linking={LINKING}>
+			{isOnboarded ? (
+				<NavigationContainer key='main' {...containerProps} {...linkingProps}>
 					<MainNavigator />
 					<UpgradeSheet />
 					<NoticeLinkHandler />

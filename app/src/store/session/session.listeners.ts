@@ -11,6 +11,7 @@ import {
 	signedOut
 } from '@store'
 import { toastShown } from '@store/ui'
+import { isEqual } from 'es-toolkit/predicate'
 import { clearSession, refreshUser, syncLanguage } from './session.actions'
 import { sessionApi } from './session.api'
 import {
@@ -49,9 +50,10 @@ export const initializeSession = async (context: FeatureContext): Promise<void> 
 			const user = selectUser(getState())
 			services.crashReporter.setUserId(user?.id ?? null)
 			if (!previousUser) return
+			const isSameApartFromLanguage = isEqual({ ...user, language: previousUser.language }, previousUser)
 			// Every response is scoped to the user and the country.
 			if (user?.country !== previousUser.country) dispatch(baseApi.util.resetApiState())
-			else if (user.language === previousUser.language) dispatch(baseApi.util.invalidateTags(['Slate', 'Title']))
+			else if (!isSameApartFromLanguage) dispatch(baseApi.util.invalidateTags(['Slate', 'Title']))
 		}
 	})
 

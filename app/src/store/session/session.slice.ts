@@ -45,7 +45,8 @@ const sessionSlice = createSlice({
 			})
 			.addCase(signedOut, (state, { payload }) => {
 				state.user = null
-				if (payload.reason === 'accountDeleted') state.country = null
+				// A sign-in stores `country` on the account, so the next user must choose their own.
+				if (payload.reason !== 'sessionExpired') state.country = null
 			}),
 	selectors: {
 		selectLanguage: state => state.language,
