@@ -13,7 +13,8 @@ export interface PagedQueryState<PageData extends Page<unknown>> extends QuerySt
 	/** The items of every loaded page, or undefined before the first response. */
 	items?: PageData['items']
 	isLoadingMore: boolean
-	loadMore: () => void
+	/** Undefined when there is no further page. */
+	loadMore?: () => void
 }
 
 /** Adapts an RTK Query infinite query over `{items, nextCursor}` pages for a list. */
@@ -22,6 +23,9 @@ export const usePagedQuery = <PageData extends Page<unknown>>(
 ): PagedQueryState<PageData> => {
 	const pages = query.currentData?.pages
 	const items = useMemo(() => pages?.flatMap(page => page.items), [pages])
+	const loadMore = (): void => {
+		if (!query.isFetching) query.fetchNextPage()
+	}
 	return {
 		currentData: pages?.[0],
 		error: query.error,
@@ -30,8 +34,6 @@ export const usePagedQuery = <PageData extends Page<unknown>>(
 		refetch: query.refetch,
 		items,
 		isLoadingMore: query.isFetchingNextPage,
-		loadMore: () => {
-			if (query.hasNextPage && !query.isFetching) query.fetchNextPage()
-		}
+		loadMore: query.hasNextPage ? loadMore : undefined
 	}
 }

@@ -4,6 +4,9 @@ import { TIER_REQUIRED } from '@sahra/contract'
 import { type ApiFailure, type ApiRequest, ApiRequestError, NETWORK_FAILURE_STATUS, type Services } from '@services'
 import { toastShown, upgradeSheetOpened } from './ui'
 
+/** Tabs stay mounted for days, so returning to the app refetches the responses that are older than this. */
+const MAX_RESPONSE_AGE_SECONDS = 15 * 60
+
 interface EndpointOptions {
 	/** Set on a mutation whose caller displays the failure itself, instead of the default toast. */
 	hasOwnErrorDisplay?: boolean
@@ -43,5 +46,6 @@ export const baseApi = createApi({
 	baseQuery: sendApiRequest,
 	tagTypes: ['Slate', 'Feed', 'Title', 'Critic'],
 	refetchOnReconnect: true,
+	refetchOnFocus: MAX_RESPONSE_AGE_SECONDS,
 	endpoints: () => ({})
 })

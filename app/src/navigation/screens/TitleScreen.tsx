@@ -1,4 +1,4 @@
-import { CardsSkeleton, QueryContent, Screen } from '@components/molecules'
+import { CardsSkeleton, QueryContent, Screen, ScrollContent } from '@components/molecules'
 import { ExpertSection } from '@components/organisms/experts'
 import { LibraryActions } from '@components/organisms/library'
 import {
@@ -11,6 +11,9 @@ import {
 	TitleStartButton,
 	TitleTopBar
 } from '@components/organisms/title'
+import type { QueryState } from '@hooks'
+import { useLibraryEntry } from '@hooks/useLibraryEntry'
+import { useFormatter } from '@i18n'
 import type { ScreenProps } from '@navigation'
 import { useGetTitleQuery } from '@store/catalogue'
 import { type FC, useState } from 'react'
@@ -20,20 +23,33 @@ import { StyleSheet } from 'react-native-unistyles'
 /** The scroll offset at which the backdrop has left the area behind the back button. */
 const SOLID_BAR_SCROLL_OFFSET = 60
 
+/** The loading and error states. A title of the library remains editable when its details cannot be loaded. */
+const TitlePlaceholder: FC<{ titleId: string; query: QueryState<unknown> }> = ({ titleId, query }) => {
+	const formatter = useFormatter()
+	const storedTitle = useLibraryEntry(titleId)?.title
+	const status = (
+		<QueryContent query={query} skeleton={<CardsSkeleton />}>
+			{() => null}
+		</QueryContent>
+	)
+
+	if (!storedTitle || query.error === undefined) return <Screen>{status}</Screen>
+	return (
+		<Screen title={formatter.getTitleName(storedTitle)}>
+			<ScrollContent isNarrow>
+				<LibraryActions title={storedTitle} />
+				{status}
+			</ScrollContent>
+		</Screen>
+	)
+}
+
 export const TitleScreen: FC<ScreenProps<'Title'>> = ({ route }) => {
 	const [isScrolled, setIsScrolled] = useState(false)
 	const query = useGetTitleQuery(route.params.titleId, { refetchOnMountOrArgChange: true })
 	const title = query.currentData
 
-	if (!title) {
-		return (
-			<Screen>
-				<QueryContent query={query} skeleton={<CardsSkeleton />}>
-					{() => null}
-				</QueryContent>
-			</Screen>
-		)
-	}
+	if (!title) return <TitlePlaceholder titleId={route.params.titleId} query={query} />
 
 	return (
 		<View style={styles.screen}>

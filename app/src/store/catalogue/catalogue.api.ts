@@ -11,7 +11,7 @@ export const catalogueApi = baseApi.injectEndpoints({
 		listFeed: build.infiniteQuery<Page<FeedItem>, { followed: boolean }, string | null>({
 			infiniteQueryOptions: CURSOR_PAGINATION,
 			query: ({ queryArg, pageParam }) => ({ url: '/feed', params: { ...queryArg, cursor: pageParam } }),
-			providesTags: (_result, _error, { followed }) => (followed ? ['Feed'] : [])
+			providesTags: ['Feed']
 		}),
 		listServices: build.query<Page<StreamingService>, void>({ query: () => ({ url: '/services' }) })
 	})

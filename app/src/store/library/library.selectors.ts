@@ -45,8 +45,9 @@ const selectOptimisticShards = createSelector(
 	}
 )
 
+/** A `titleId` from a link can be any text, for which there is no shard. */
 export const selectLibraryEntry = (state: RootState, titleId: string): LocalEntry | undefined =>
-	selectOptimisticShards(state)[getShardIndex(titleId)][titleId]
+	selectOptimisticShards(state)[getShardIndex(titleId)]?.[titleId]
 
 export const selectLibraryFields = (state: RootState, titleId: string): LibraryState =>
 	selectLibraryEntry(state, titleId) ?? EMPTY_LIBRARY_STATE
