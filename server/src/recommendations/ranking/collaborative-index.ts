@@ -9,7 +9,7 @@ import type { TasteSeed, ViewerTaste } from './viewer.ts'
 const NO_ROW = -1
 const WATCHED_NEXT_SHARE = 0.68
 const ALSO_LOVED_SHARE = 1 - WATCHED_NEXT_SHARE
-const TREND_WEIGHT = 0.33
+const TREND_WEIGHT = 0.2
 /** The share of its score that a title loses for being the nearest neighbour of a title just given half a star. */
 const MAX_DISLIKE_PENALTY = 0.2
 const PENALIZED_NEIGHBOUR_COUNT = 20
