@@ -85,7 +85,7 @@ export const LibraryActions: FC<Props> = ({ title, onToastShown }) => {
 
 const styles = StyleSheet.create(theme => ({
 	panel: { borderRadius: theme.radius.sheet, backgroundColor: theme.colors.surface },
-	toggles: { flexDirection: 'row', flexWrap: 'wrap', paddingVertical: theme.space.xs },
+	toggles: { flexDirection: 'row', flexWrap: 'wrap', columnGap: theme.space.xs, paddingVertical: theme.space.xs },
 	toggle: { flexGrow: 1, alignItems: 'center', gap: 2, paddingVertical: 6 },
 	iconTile: (isSelected: boolean) => ({
 		paddingHorizontal: 11,

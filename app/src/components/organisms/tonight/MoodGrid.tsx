@@ -1,4 +1,4 @@
-import { ArtworkFill, Gradient, Icon, Text, Touchable } from '@components/atoms'
+import { ArtworkFill, Icon, Text, Touchable } from '@components/atoms'
 import { useFormatter } from '@i18n'
 import { CheckIcon } from '@icons'
 import { type Mood, MOOD_LABELS, MOOD_TONES, MOODS } from '@sahra/contract'
@@ -28,11 +28,12 @@ export const MoodGrid: FC<Props> = ({ selectedMood, onSelect }) => {
 						aria-checked={isSelected}
 						onPress={() => onSelect(mood)}
 						style={styles.tile(palette.bottom)}>
-						<ArtworkFill
-							artwork={{ palette, motif: TONE_MOTIFS[MOOD_TONES[mood]][MOTIF_INDEXES[mood]] }}
-							viewBox='-300 0 800 260'
-						/>
-						<Gradient topColor={palette.bottom} bottomColor={palette.bottom} topOpacity={0} bottomOpacity={0.3} />
+						<View style={styles.artwork}>
+							<ArtworkFill
+								artwork={{ palette, motif: TONE_MOTIFS[MOOD_TONES[mood]][MOTIF_INDEXES[mood]] }}
+								viewBox='-300 0 800 260'
+							/>
+						</View>
 						<Text variant='bodyStrong' color='onImage' align='center'>
 							{MOOD_LABELS[mood][language]}
 						</Text>
@@ -62,6 +63,8 @@ const styles = StyleSheet.create(theme => ({
 		borderRadius: theme.radius.sheet,
 		backgroundColor
 	}),
+	// A fixed height keeps the motif above a label that wraps at large text sizes.
+	artwork: { position: 'absolute', top: 0, start: 0, end: 0, height: { phone: 135, tablet: 205 } },
 	selection: {
 		position: 'absolute',
 		inset: 0,
