@@ -15,7 +15,7 @@ test('two server processes run one refresh once', async () => {
 	source.setResponse(formatOffersFeed(['t1']))
 	await server.stop()
 	const environment = { DATABASE_URL: server.databaseUrl, SMTP_URL: server.inbox.smtpUrl }
-	const processes = await Promise.all([startServerProcess(environment), startServerProcess(environment)])
+	const processes = await Promise.all([startServerProcess({ environment }), startServerProcess({ environment })])
 	for (const { stopProcess } of processes) onTestFinished(() => stopProcess())
 
 	await runQuery('UPDATE feed_sources SET is_enabled = true')

@@ -2,8 +2,9 @@ import type { ArgumentMetadata, PipeTransform } from '@nestjs/common'
 import type { Language, LocalizedText } from '@sahra/contract'
 import { z } from 'zod'
 import { ApiError } from './api-error.ts'
+import { formatArabicIssue } from './arabic-issue-messages.ts'
 
-const LOCALE_ERROR_MAPS = { ar: z.locales.ar().localeError, en: z.locales.en().localeError }
+const LOCALE_ERROR_MAPS = { ar: formatArabicIssue, en: z.locales.en().localeError }
 
 export const createValidationError = (message: LocalizedText): ApiError =>
 	new ApiError({ status: 422, code: 'invalid_input', message })
