@@ -37,7 +37,7 @@ const CHANGES_QUERY = `
 			AND pg_visible_in_snapshot(transaction_id, pg_current_snapshot())
 	)
 	SELECT pg_current_snapshot()::text AS snapshot,
-		ARRAY(SELECT DISTINCT unnest(title_ids) FROM changes ORDER BY 1) AS "titleIds",
+		to_json(ARRAY(SELECT DISTINCT unnest(title_ids) FROM changes ORDER BY 1)) AS "titleIds",
 		EXISTS(SELECT FROM changes WHERE title_ids IS NULL) AS "hasCriticChanges"`
 
 type OfferRow = [country: Country, serviceId: string, serviceName: string, addedAt: string | null]
@@ -46,7 +46,7 @@ type CriticRow = CriticSummary & Omit<CatalogueCritic, 'summary'>
 
 export interface CatalogueChanges {
 	snapshot: string
-	titleIds: string[]
+	titleIds: number[]
 	hasCriticChanges: boolean
 }
 
@@ -81,12 +81,12 @@ export class CatalogueLoader {
 			? this.dataSource.query<[CatalogueChanges]>(CHANGES_QUERY, [snapshot])
 			: this.dataSource.query<[CatalogueChanges]>(
 					`SELECT pg_current_snapshot()::text AS snapshot,
-						ARRAY(SELECT id FROM titles ORDER BY id) AS "titleIds", true AS "hasCriticChanges"`
+						to_json(ARRAY(SELECT id FROM titles ORDER BY id)) AS "titleIds", true AS "hasCriticChanges"`
 				))
 		return changes
 	}
 
-	async loadTitles(titleIds: string[], getIndex: (titleId: string) => number): Promise<CatalogueTitle[]> {
+	async loadTitles(titleIds: number[], getIndex: (titleId: string) => number): Promise<CatalogueTitle[]> {
 		const [{ rows }] = await this.statements.query<[{ rows: TitleRow[] | null }]>(TITLES_QUERY, [titleIds])
 		return (rows ?? []).map(row => this.createTitle(row, getIndex(row.id)))
 	}

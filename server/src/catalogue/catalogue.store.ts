@@ -1,5 +1,6 @@
 import { Injectable, Logger, type OnModuleDestroy, type OnModuleInit } from '@nestjs/common'
 import { chunk } from 'es-toolkit/array'
+import { isEqual } from 'es-toolkit/predicate'
 import { Mutex } from 'es-toolkit/promise'
 import { ApiError, NOT_FOUND } from '../http/api-error.ts'
 import { JobsService } from '../jobs/jobs.service.ts'
@@ -9,9 +10,16 @@ import type { CatalogueCritic, CatalogueTitle, TitleChange } from './catalogue.t
 
 const POLL_INTERVAL_MS = 500
 /** Bounds the time that one batch occupies the event loop. */
-const LOAD_BATCH_SIZE = 200
+const LOAD_BATCH_SIZE = 100
 /** The change log is retained for a day, so a process that has not synchronized for this long reloads everything. */
 const MAX_SNAPSHOT_AGE_MS = 12 * HOUR_MS
+
+/** Keeps the previous instance of each unchanged value, so that a bulk reload does not copy the catalogue's heap. */
+const reuseUnchangedValues = ({ previous, current }: TitleChange): void => {
+	for (const [key, value] of Object.entries(previous ?? {})) {
+		if (isEqual(value, Reflect.get(current, key))) Reflect.set(current, key, value)
+	}
+}
 
 /**
  * An in-memory replica of titles, scores, offers and critics. Database triggers append every write to
@@ -118,9 +126,10 @@ export class CatalogueStore implements OnModuleInit, OnModuleDestroy {
 		return record
 	}
 
-	private async reloadTitles(titleIds: string[]): Promise<void> {
+	private async reloadTitles(titleIds: number[]): Promise<void> {
 		const loadedTitles = await this.loader.loadTitles(titleIds, titleId => this.assignIndex(titleId))
 		const changes = loadedTitles.map(current => ({ previous: this.titles.at(current.index), current }))
+		changes.forEach(reuseUnchangedValues)
 		for (const title of loadedTitles) this.titles[title.index] = title
 		for (const listener of this.listeners) listener(changes)
 	}

@@ -28,7 +28,7 @@ const TRAINING_TIMEOUT_SECONDS = 300
 const TRAINING_MODULE_URL = new URL(`training-process${extname(import.meta.url)}`, import.meta.url)
 const POLL_INTERVAL_MS = MINUTE_MS
 /** These bound the time that loading a model occupies the event loop at once. */
-const SLICE_BYTES = 512 * 1024
+const SLICE_BYTES = 48 * 1024
 const TITLES_PER_EVENT_LOOP_TURN = 5000
 
 const SLICE_QUERY = 'SELECT substring(data FROM $2::integer + 1 FOR $3) AS slice FROM taste_models WHERE version = $1'
