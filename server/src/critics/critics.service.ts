@@ -99,13 +99,13 @@ export class CriticsService {
 		sharedTitlesByCriticId: Map<string, SharedTitle[]>
 	): Critic {
 		return {
-			...summary,
 			bioAr,
 			bioEn,
 			channelUrl,
 			reviewCount: this.reviewCountsByCriticId.get(summary.id) ?? 0,
 			followed: user.followedCriticIds.includes(summary.id),
-			agreement: computeAgreement(sharedTitlesByCriticId.get(summary.id) ?? [])
+			agreement: computeAgreement(sharedTitlesByCriticId.get(summary.id) ?? []),
+			...summary
 		}
 	}
 

@@ -34,7 +34,6 @@ export const createReasonContext = (
 	const seenTitlesByDirector = new Map<string, CatalogueTitle>()
 	const seenActors = new Set<string>()
 	const weightsByGenre = new Map<Genre, number>()
-	const seeds = [...viewer.lovedSeeds, ...viewer.recentSeeds]
 	const leadingSeeds = [viewer.lovedSeeds, viewer.recentSeeds].flatMap(list => list.slice(0, LEADING_SEED_COUNT))
 	for (const { titleIndex, weight, isSeen } of leadingSeeds.reverse()) {
 		const title = recommender.titles[titleIndex]
@@ -53,7 +52,7 @@ export const createReasonContext = (
 		topGenres: rankedGenres.slice(0, TOP_GENRE_COUNT).map(([genre]) => genre),
 		findSimilarSeenTitle: ({ index }) => {
 			if (collaborative.scores.values[index] < MIN_SIMILAR_SCORE) return undefined
-			const seed = seeds.find(({ titleIndex }) => titleIndex === collaborative.mainSeedIndexes[index])
+			const seed = collaborative.findMainSeed(index)
 			return seed?.isSeen ? recommender.titles[seed.titleIndex] : undefined
 		},
 		isPopular: ({ index }) => recommender.collaborative.isPopular(index)

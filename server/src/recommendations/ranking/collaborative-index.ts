@@ -1,5 +1,4 @@
 import { sumBy } from 'es-toolkit/math'
-import { ensureLength } from '../../indexing/typed-arrays.ts'
 import type { NeighbourMatrix, TasteModel } from '../model/taste-model.ts'
 import { trainTasteModel } from '../model/train-taste-model.ts'
 import { getTrendsByRow, TREND_SCALE } from '../model/trends.ts'
@@ -22,30 +21,25 @@ export interface IndexedModel extends TasteModel {
 export interface CollaborativeScores {
 	/** By title index, from 0 to 1. Only neighbours of the viewer's seeds score above 0. */
 	scores: SparseAccumulator
-	/** For each title with a score, the title index of the seed that contributes most to it. */
-	mainSeedIndexes: Int32Array
+	/** Returns the seed that contributes most to the score of a title. It scans the neighbours of every seed. */
+	findMainSeed: (titleIndex: number) => TasteSeed | undefined
 }
 
-/** Sums of contributions, each with its largest contribution and that contribution's seed. */
-class AttributedSums {
-	readonly sums = new SparseAccumulator()
-	mainContributions = new Float32Array(0)
-	mainSeedIndexes = new Int32Array(0)
+/** One matrix's part of the scores: the weighted sum of the neighbours of `seeds`, multiplied by `scale`. */
+interface MatrixTerm {
+	matrix: NeighbourMatrix
+	seeds: TasteSeed[]
+	scale: number
+}
 
-	reset(length: number): void {
-		this.sums.reset(length)
-		this.mainContributions = ensureLength(this.mainContributions, length)
-		this.mainSeedIndexes = ensureLength(this.mainSeedIndexes, length)
-	}
-
-	/** Adds `amount`, of which `contribution` is due to the seed at `seedIndex`. */
-	add(index: number, amount: number, contribution: number, seedIndex: number): void {
-		if (this.sums.values[index] === 0 || contribution > this.mainContributions[index]) {
-			this.mainContributions[index] = contribution
-			this.mainSeedIndexes[index] = seedIndex
-		}
-		this.sums.add(index, amount)
-	}
+/** Returns 0 when `neighbourRow` is not a neighbour of `row`. */
+const getNeighbourWeight = (matrix: NeighbourMatrix, row: number, neighbourRow: number): number => {
+	if (row === NO_ROW) return 0
+	const { rowOffsets, neighbourRows, neighbourWeights } = matrix
+	const end = rowOffsets[row + 1]
+	for (let position = rowOffsets[row]; position < end; position++)
+		if (neighbourRows[position] === neighbourRow) return neighbourWeights[position]
+	return 0
 }
 
 /** Serves a trained TasteModel by title index. Titles that are newer than the model score 0. */
@@ -53,9 +47,9 @@ export class CollaborativeIndex {
 	private model: IndexedModel = { ...trainTasteModel([]), titleIndexes: new Int32Array(0) }
 	private rowsByTitleIndex = new Int32Array(0)
 	/** The sums of one matrix, by row. */
-	private readonly matrixSums = new AttributedSums()
+	private readonly matrixSums = new SparseAccumulator()
 	/** The blend of both matrices, by title index. */
-	private readonly totals = new AttributedSums()
+	private readonly totals = new SparseAccumulator()
 
 	setModel(model: IndexedModel, titleCount: number): void {
 		this.model = model
@@ -77,12 +71,14 @@ export class CollaborativeIndex {
 	computeScores(taste: ViewerTaste, titleCount: number): CollaborativeScores {
 		const { recentSeeds, lovedSeeds, dislikedSeeds, lastLikedDay } = taste
 		this.totals.reset(titleCount)
-		this.addMatrixScores(this.model.watchedNext, recentSeeds, WATCHED_NEXT_SHARE)
-		this.addMatrixScores(this.model.alsoLoved, lovedSeeds, ALSO_LOVED_SHARE)
+		const terms = [
+			this.addMatrixScores(this.model.watchedNext, recentSeeds, WATCHED_NEXT_SHARE),
+			this.addMatrixScores(this.model.alsoLoved, lovedSeeds, ALSO_LOVED_SHARE)
+		]
 		this.addTrends(lastLikedDay)
 		// Penalties come after scaling, so that they cannot raise another title's score.
 		for (const seed of dislikedSeeds) this.penalizeNeighbours(seed)
-		return { scores: this.totals.sums, mainSeedIndexes: this.totals.mainSeedIndexes }
+		return { scores: this.totals, findMainSeed: titleIndex => this.findMainSeed(terms, titleIndex) }
 	}
 
 	private getRow(titleIndex: number): number {
@@ -93,7 +89,7 @@ export class CollaborativeIndex {
 	 * Sums the neighbours of `seeds` and adds them to the totals. The strongest gets `share`, reduced by the weight of
 	 * the seeds that the model does not know, so that the known ones do not outweigh them.
 	 */
-	private addMatrixScores(matrix: NeighbourMatrix, seeds: TasteSeed[], share: number): void {
+	private addMatrixScores(matrix: NeighbourMatrix, seeds: TasteSeed[], share: number): MatrixTerm {
 		const { rowOffsets, neighbourRows, neighbourWeights } = matrix
 		const { matrixSums, totals } = this
 		const { titleIndexes } = this.model
@@ -103,25 +99,38 @@ export class CollaborativeIndex {
 			const row = this.getRow(titleIndex)
 			if (row === NO_ROW) continue
 			knownWeight += weight
-			for (let position = rowOffsets[row]; position < rowOffsets[row + 1]; position++) {
-				const contribution = weight * neighbourWeights[position]
-				matrixSums.add(neighbourRows[position], contribution, contribution, titleIndex)
-			}
+			const end = rowOffsets[row + 1]
+			for (let position = rowOffsets[row]; position < end; position++)
+				matrixSums.add(neighbourRows[position], weight * neighbourWeights[position])
 		}
 
-		const { sums, mainContributions, mainSeedIndexes } = matrixSums
-		const scale = (share * knownWeight) / sumBy(seeds, seed => seed.weight) / sums.getMaximum()
-		const rows = sums.listIndexes()
-		for (let position = 0; position < rows.length; position++) {
-			const row = rows[position]
-			totals.add(titleIndexes[row], scale * sums.values[row], scale * mainContributions[row], mainSeedIndexes[row])
+		const scale = (share * knownWeight) / sumBy(seeds, seed => seed.weight) / matrixSums.getMaximum()
+		const rows = matrixSums.listIndexes()
+		for (let position = 0; position < rows.length; position++)
+			totals.add(titleIndexes[rows[position]], scale * matrixSums.values[rows[position]])
+		return { matrix, seeds, scale }
+	}
+
+	private findMainSeed(terms: MatrixTerm[], titleIndex: number): TasteSeed | undefined {
+		const row = this.getRow(titleIndex)
+		let mainSeed: TasteSeed | undefined
+		let maxContribution = 0
+		for (const { matrix, seeds, scale } of terms) {
+			for (const seed of seeds) {
+				const contribution = scale * seed.weight * getNeighbourWeight(matrix, this.getRow(seed.titleIndex), row)
+				if (contribution > maxContribution) {
+					maxContribution = contribution
+					mainSeed = seed
+				}
+			}
 		}
+		return mainSeed
 	}
 
 	private addTrends(epochDay: number | null): void {
 		const trends = getTrendsByRow(this.model.trends, epochDay)
-		const { values } = this.totals.sums
-		const indexes = this.totals.sums.listIndexes()
+		const { values } = this.totals
+		const indexes = this.totals.listIndexes()
 		for (let position = 0; position < indexes.length; position++) {
 			const index = indexes[position]
 			const score = values[index] + (TREND_WEIGHT / TREND_SCALE) * trends[this.rowsByTitleIndex[index]]
@@ -138,7 +147,7 @@ export class CollaborativeIndex {
 		for (let position = start; position < end; position++) {
 			const titleIndex = this.model.titleIndexes[neighbourRows[position]]
 			const similarity = neighbourWeights[position] / neighbourWeights[start]
-			this.totals.sums.values[titleIndex] *= 1 - MAX_DISLIKE_PENALTY * seed.weight * similarity
+			this.totals.values[titleIndex] *= 1 - MAX_DISLIKE_PENALTY * seed.weight * similarity
 		}
 	}
 }

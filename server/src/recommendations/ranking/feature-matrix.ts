@@ -13,6 +13,8 @@ export class FeatureMatrix {
 	private readonly features = new StringTable()
 	/** By feature id, the rows that have or once had the feature. */
 	private readonly rowsByFeatureId = new PostingLists(16)
+	/** The rows that have lost a feature, whose list in `rowsByFeatureId` still holds them. */
+	private readonly staleRows = new Set<number>()
 	private readonly profile = new SparseAccumulator()
 	/** `slotCount` elements per row, of which the first `featureCounts[row]` are in use. */
 	private featureIds = new Int32Array(0)
@@ -24,12 +26,12 @@ export class FeatureMatrix {
 	setRow(row: number, features: string[]): void {
 		this.featureIds = ensureLength(this.featureIds, (row + 1) * this.slotCount)
 		this.featureCounts = ensureLength(this.featureCounts, row + 1)
-		this.featureCounts[row] = features.length
-		for (const [position, feature] of features.entries()) {
-			const featureId = this.features.assignId(feature)
-			this.featureIds[row * this.slotCount + position] = featureId
+		const featureIds = features.map(feature => this.features.assignId(feature))
+		if (this.listFeatureIds(row).some(featureId => !featureIds.includes(featureId))) this.staleRows.add(row)
+		this.featureIds.set(featureIds, row * this.slotCount)
+		this.featureCounts[row] = featureIds.length
+		for (const featureId of featureIds)
 			if (!this.rowsByFeatureId.listValues(featureId).includes(row)) this.rowsByFeatureId.appendValue(featureId, row)
-		}
 	}
 
 	/** Adds to `scores`, by row, `factor` times the row's cosine similarity to the weighted sum of `seeds`. */
@@ -48,11 +50,15 @@ export class FeatureMatrix {
 	}
 
 	private addColumn(featureId: number, weight: number, scores: SparseAccumulator): void {
-		const { featureIds, featureCounts, slotCount } = this
+		const { featureCounts, staleRows } = this
 		for (const row of this.rowsByFeatureId.listValues(featureId)) {
-			for (let position = 0; position < featureCounts[row]; position++)
-				if (featureIds[row * slotCount + position] === featureId)
-					scores.add(row, weight / Math.sqrt(featureCounts[row]))
+			if (staleRows.has(row) && !this.listFeatureIds(row).includes(featureId)) continue
+			scores.add(row, weight / Math.sqrt(featureCounts[row]))
 		}
+	}
+
+	private listFeatureIds(row: number): Int32Array {
+		const start = row * this.slotCount
+		return this.featureIds.subarray(start, start + this.featureCounts[row])
 	}
 }
