@@ -1,5 +1,11 @@
 import { i18n } from '@i18n'
-import notifee, { AndroidStyle, AuthorizationStatus, type Event, EventType, type Notification } from '@notifee/react-native'
+import notifee, {
+	AndroidStyle,
+	AuthorizationStatus,
+	type Event,
+	EventType,
+	type Notification
+} from '@notifee/react-native'
 import { type PushMessage, type PushTarget, pushTargetSchema } from '@sahra/contract'
 import { escape } from 'es-toolkit/string'
 import { Linking, Platform } from 'react-native'
@@ -56,7 +62,13 @@ const displayMessage = async ({ noticeId, path, kind, language, heading, body }:
 		title: formatPlainText(heading),
 		body: formatPlainText(body),
 		data: { noticeId, path },
-		android: { channelId: kind, smallIcon: SMALL_ICON_NAME, onlyAlertOnce: true, pressAction: { id: 'default' }, style: { type: AndroidStyle.BIGTEXT, text: formatPlainText(body) } },
+		android: {
+			channelId: kind,
+			smallIcon: SMALL_ICON_NAME,
+			onlyAlertOnce: true,
+			pressAction: { id: 'default' },
+			style: { type: AndroidStyle.BIGTEXT, text: formatPlainText(body) }
+		},
 		ios: { threadId: kind }
 	})
 }
