@@ -3,6 +3,7 @@ import { DataSource } from 'typeorm'
 import { createServer as createViteServer } from 'vite'
 import { CatalogueStore } from '../server/src/catalogue/catalogue.store.ts'
 import { migrateDatabase } from '../server/src/database/data-source.ts'
+import { handleJobConnectionErrors } from '../server/src/jobs/jobs-database.ts'
 import { FeedsService } from '../server/src/listings/feeds/feeds.service.ts'
 import { runEntryPoint, StartupError } from '../server/src/platform/startup-error.ts'
 import { createDatabaseIfMissing, getDevDatabaseUrl } from './database.ts'
@@ -27,6 +28,8 @@ const parseOptions = (): { empty?: boolean } => {
 
 // Vite and Babel read the shell's NODE_ENV: 'test' disables the Unistyles plugin, and 'production' hot reloading.
 process.env.NODE_ENV = 'development'
+
+handleJobConnectionErrors()
 
 await runEntryPoint(async () => {
 	const options = parseOptions()

@@ -1,6 +1,6 @@
 import { Logger } from '@nestjs/common'
 import { createStoreBilling } from './billing/create-store-billing.ts'
-import { isConnectionError } from './database/database-errors.ts'
+import { handleJobConnectionErrors } from './jobs/jobs-database.ts'
 import { createSmtpMailSender } from './mail/smtp-mail-sender.ts'
 import { systemClock } from './platform/clock.ts'
 import { runEntryPoint } from './platform/startup-error.ts'
@@ -9,11 +9,7 @@ import { startServer } from './start-server.ts'
 
 const logger = new Logger('main')
 
-// pg-boss does not await the query that stores a job's outcome, so a database outage would end the process.
-process.on('unhandledRejection', error => {
-	if (!isConnectionError(error)) throw error
-	logger.warn(error)
-})
+handleJobConnectionErrors()
 
 await runEntryPoint(async () => {
 	const settings = parseEnvironment(settingsSchema, process.env)

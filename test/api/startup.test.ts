@@ -152,7 +152,7 @@ test('the server survives a database outage that interrupts a job', async () => 
 			relay.setAvailable(false)
 		})
 	)
-	await waitForLog(/"context":"main","err"/)
+	await waitForLog(/"context":"jobs","err"/)
 	expect(await getHealthStatus()).toBe(503)
 
 	relay.setAvailable(true)

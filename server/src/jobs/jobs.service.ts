@@ -9,6 +9,7 @@ import {
 import pg from 'pg'
 import PgBoss from 'pg-boss'
 import { type Settings, SETTINGS } from '../settings/settings.ts'
+import { createJobsDatabase } from './jobs-database.ts'
 
 export interface JobDefinition<Payload> {
 	name: string
@@ -35,12 +36,8 @@ export class JobsService implements OnApplicationBootstrap, BeforeApplicationShu
 	constructor(@Inject(SETTINGS) settings: Settings) {
 		const logError = (error: Error): void => this.logger.warn(`pg-boss: ${error.message}`)
 		this.pool = new pg.Pool({ connectionString: settings.DATABASE_URL, max: 3 }).on('error', logError)
-		// A worker can report its job after the pool has ended. That job expires and is retried.
-		const db: PgBoss.Db = {
-			executeSql: async (text, values) => (this.pool.ending ? { rows: [] } : this.pool.query(text, values))
-		}
 		// Maintenance requeues the expired jobs of a process that died.
-		this.boss = new PgBoss({ db, maintenanceIntervalSeconds: 15 })
+		this.boss = new PgBoss({ db: createJobsDatabase(this.pool), maintenanceIntervalSeconds: 15 })
 		this.boss.on('error', logError)
 		this.registerJob({ name: 'cleanup', cron: '17 * * * *', handler: () => this.runCleanups() })
 	}
