@@ -59,5 +59,5 @@ test('a link with an unknown path launches the app on Home', async () => {
 test('a link to a missing title shows an error', async () => {
 	await launchApp('sahra://title/999999')
 
-	expect(await screen.findByText(t('errorTitle'))).toBeOnTheScreen()
+	expect(await screen.findByText(t('title:notFoundHint'))).toBeOnTheScreen()
 })

@@ -63,7 +63,8 @@ export async function pressControl(role, name) {
 /** Waits until no request is loading, then fails on an error state or on any fault that only a phone shows. */
 export async function expectValidScreen() {
 	await waitFor(() => expect(screen.queryAllByLabelText(t('loading')).length).toBe(0))
-	for (const key of ['errorTitle', 'offlineTitle']) expect(screen.queryByText(t(key))).not.toBeOnTheScreen()
+	for (const key of ['errorTitle', 'offlineTitle', 'title:notFoundHint'])
+		expect(screen.queryByText(t(key))).not.toBeOnTheScreen()
 	expect(findNativeProblems(screen.toJSON())).toEqual([])
 }
 
