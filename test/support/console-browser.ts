@@ -13,7 +13,9 @@ const PUBLIC_URL = 'https://sahra.example'
 async function buildConsole(mode) {
 	const outputDirectory = await mkdtemp(path.join(tmpdir(), 'sahra-console-'))
 	afterAll(() => rm(outputDirectory, { recursive: true }))
-	await promisify(execFile)('npm', ['run', 'build', '-w', 'console', '--', '--outDir', outputDirectory], {
+	// Test files build concurrently, each into its own directory, so Vite's one-build-per-project lock is not needed.
+	const viteArguments = ['--outDir', outputDirectory, '--bypass-lock']
+	await promisify(execFile)('npm', ['run', 'build', '-w', 'console', '--', ...viteArguments], {
 		env: { ...process.env, NODE_ENV: mode }
 	})
 	return outputDirectory
